@@ -1,0 +1,39 @@
+-- Tell every server where and when published events changed, so that each drops only the cached
+-- day lists that could hold them. One signal a statement keeps bulk writes cheap.
+CREATE FUNCTION signal_catalogue(
+  south float8, west float8, north float8, east float8, first_start timestamptz, last_end timestamptz
+) RETURNS void LANGUAGE sql STRICT AS $$
+  SELECT pg_notify('nearby', json_build_object('topic', 'catalogue', 'data', json_build_object(
+    'south', south, 'west', west, 'north', north, 'east', east,
+    'fromMs', extract(epoch FROM first_start) * 1000, 'toMs', extract(epoch FROM last_end) * 1000
+  ))::text)
+$$;
+--> statement-breakpoint
+CREATE FUNCTION signal_changed_events() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM signal_catalogue(min(lat), min(lng), max(lat), max(lng), min(start_at), max(end_at))
+  FROM changed WHERE status = 'published';
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER events_inserted AFTER INSERT ON events REFERENCING NEW TABLE AS changed
+FOR EACH STATEMENT EXECUTE FUNCTION signal_changed_events();
+--> statement-breakpoint
+CREATE TRIGGER events_updated_from AFTER UPDATE ON events REFERENCING OLD TABLE AS changed
+FOR EACH STATEMENT EXECUTE FUNCTION signal_changed_events();
+--> statement-breakpoint
+CREATE TRIGGER events_updated_to AFTER UPDATE ON events REFERENCING NEW TABLE AS changed
+FOR EACH STATEMENT EXECUTE FUNCTION signal_changed_events();
+--> statement-breakpoint
+CREATE TRIGGER events_deleted AFTER DELETE ON events REFERENCING OLD TABLE AS changed
+FOR EACH STATEMENT EXECUTE FUNCTION signal_changed_events();
+--> statement-breakpoint
+CREATE FUNCTION signal_renamed_business() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM signal_catalogue(min(lat), min(lng), max(lat), max(lng), min(start_at), max(end_at))
+  FROM events WHERE business_id = NEW.id AND status = 'published';
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER business_renamed AFTER UPDATE OF name ON businesses
+FOR EACH ROW WHEN (OLD.name <> NEW.name) EXECUTE FUNCTION signal_renamed_business();

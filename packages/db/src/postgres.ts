@@ -1,0 +1,71 @@
+import { drizzle } from 'drizzle-orm/node-postgres'
+import { migrate } from 'drizzle-orm/node-postgres/migrator'
+import pg from 'pg'
+import { DRIZZLE_OPTIONS, type Driver, type Listener, MIGRATIONS } from './driver'
+import { OperatorError } from './operator-error'
+
+const MIGRATION_LOCK = 20_270_109
+const RECONNECT_AFTER_MS = 500
+
+// A dropped connection also fails its queries, which is where the fault is reported.
+const ignoreDrop = () => {}
+
+async function migrateOneAtATime(config: pg.ClientConfig) {
+  const client = new pg.Client(config).on('error', ignoreDrop)
+  try {
+    await client.connect()
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException
+    throw new OperatorError(`Cannot connect to the database in DATABASE_URL: ${message || code}`)
+  }
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK])
+    await migrate(drizzle(client), MIGRATIONS)
+  } finally {
+    await client.end()
+  }
+}
+
+/** Listens on a connection of its own, which it makes again whenever it drops. */
+async function keepListening(config: pg.ClientConfig, channel: string, listener: Listener) {
+  let stopped = false
+  let client: pg.Client
+
+  const reconnectSoon = () =>
+    setTimeout(() => stopped || connect().catch(reconnectSoon), RECONNECT_AFTER_MS).unref()
+
+  async function connect() {
+    client = new pg.Client(config).on('error', ignoreDrop)
+    client.on('notification', ({ payload }) => listener.onPayload(payload ?? ''))
+    await client.connect()
+    await client.query(`listen ${pg.escapeIdentifier(channel)}`)
+    client.once('end', () => {
+      listener.onLive(false)
+      reconnectSoon()
+    })
+    listener.onLive(true)
+  }
+
+  await connect()
+  return () => {
+    stopped = true
+    return client.end()
+  }
+}
+
+export async function connectToPostgres(url: string): Promise<Driver> {
+  const config = { connectionString: url, connectionTimeoutMillis: 5000, keepAlive: true }
+  await migrateOneAtATime(config)
+  const pool = new pg.Pool(config).on('error', ignoreDrop)
+  pool.on('connect', (client) => client.on('error', ignoreDrop))
+  const stops: (() => Promise<void>)[] = [() => pool.end()]
+  return {
+    db: drizzle(pool, DRIZZLE_OPTIONS),
+    async listen(channel, listener) {
+      stops.push(await keepListening(config, channel, listener))
+    },
+    async close() {
+      await Promise.all(stops.map((stop) => stop()))
+    },
+  }
+}

@@ -1,0 +1,102 @@
+import {
+  BUSINESS_KINDS,
+  CATEGORIES,
+  EVENT_STATUSES,
+  PRECISIONS,
+  VENUE_TYPES,
+} from '@nearby/domain/vocabulary'
+import { sql } from 'drizzle-orm'
+import {
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core'
+import { users } from './accounts'
+import { instant, randomId } from './columns'
+import { images } from './images'
+
+const place = () => ({
+  address: text().notNull(),
+  city: text().notNull(),
+  province: text().notNull(),
+  lat: doublePrecision().notNull(),
+  lng: doublePrecision().notNull(),
+  precision: text({ enum: PRECISIONS }).notNull(),
+})
+
+const optionalImage = () => uuid().references(() => images.id, { onDelete: 'set null' })
+
+export const businesses = pgTable(
+  'businesses',
+  {
+    id: randomId(),
+    /** Null for an imported business that nobody has claimed. */
+    ownerId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    name: text().notNull(),
+    kind: text({ enum: BUSINESS_KINDS }).notNull(),
+    logoId: optionalImage(),
+    description: text().notNull().default(''),
+    phone: text(),
+    email: text(),
+    website: text(),
+    social: text(),
+    ...place(),
+    /** How a later import finds this row again. */
+    importKey: text().unique(),
+    example: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.ownerId),
+    index().on(table.logoId).where(sql`${table.logoId} is not null`),
+    index('businesses_by_place').using('gist', sql`point(${table.lng}, ${table.lat})`),
+  ],
+)
+
+export const events = pgTable(
+  'events',
+  {
+    id: randomId(),
+    businessId: uuid()
+      .notNull()
+      .references(() => businesses.id, { onDelete: 'cascade' }),
+    title: text().notNull(),
+    category: text({ enum: CATEGORIES }).notNull(),
+    venueType: text({ enum: VENUE_TYPES }).notNull(),
+    startAt: instant().notNull(),
+    endAt: instant().notNull(),
+    ...place(),
+    priceMinCents: integer(),
+    priceMaxCents: integer(),
+    ticketUrl: text(),
+    description: text().notNull().default(''),
+    posterId: optionalImage(),
+    status: text({ enum: EVENT_STATUSES }).notNull(),
+    /** How a later import finds this row again. */
+    importKey: text().unique(),
+    /** Set once its owner has edited the event; imports then leave it alone. */
+    editedByOwner: boolean().notNull().default(false),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [
+    index('events_by_time_and_place')
+      .using(
+        'gist',
+        sql`tstzrange(${table.startAt}, ${table.endAt})`,
+        sql`point(${table.lng}, ${table.lat})`,
+      )
+      .where(sql`${table.status} = 'published'`),
+    index().on(table.businessId, table.startAt, table.id),
+    index().on(table.posterId).where(sql`${table.posterId} is not null`),
+    check('events_end_after_start', sql`${table.endAt} > ${table.startAt}`),
+    check(
+      'events_price_range',
+      sql`0 <= ${table.priceMinCents} and ${table.priceMinCents} <= ${table.priceMaxCents}`,
+    ),
+  ],
+)

@@ -1,0 +1,29 @@
+import { type Db, openDatabase } from '@nearby/db'
+import { readSettings, type Settings, storageOf } from '../settings'
+
+export type TaskContext = {
+  db: Db
+  settings: Settings
+  now(): Date
+  /** The task's result, for standard output. */
+  print(line: string): void
+  /** Progress and faults, for standard error. */
+  warn(line: string): void
+}
+
+/** An operator's task. Its input is plain JSON with absolute paths; it returns the exit status. */
+export type OperatorTask<Input> = {
+  name: string
+  run(context: TaskContext, input: Input): Promise<number>
+}
+
+export async function runTask<Input>(task: OperatorTask<Input>, input: Input): Promise<void> {
+  const settings = readSettings(process.env)
+  const { db, close } = await openDatabase(storageOf(settings))
+  try {
+    const context = { db, settings, now: () => new Date(), print: console.log, warn: console.error }
+    process.exitCode = await task.run(context, input)
+  } finally {
+    await close()
+  }
+}

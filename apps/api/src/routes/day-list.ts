@@ -1,0 +1,19 @@
+import { dayListQuery } from '@nearby/domain/contracts/day-list'
+import { Hono } from 'hono'
+import { loadDayList } from '../events/day-list'
+import { createDayListCache } from '../events/day-list-cache'
+import { readQuery } from '../http/input'
+import { packJson, sendPacked } from '../http/packed-json'
+import type { Services } from '../services'
+
+export function dayListRouter({ db, signals }: Services) {
+  const cached = createDayListCache(signals, async (query) =>
+    packJson(await loadDayList(db, query)),
+  )
+  return new Hono().get('/', (c): Response | Promise<Response> => {
+    const { raw } = c.req
+    const list = cached(raw.url, () => readQuery(c, dayListQuery))
+    if (list instanceof Promise) return list.then<Response>((loaded) => sendPacked(raw, loaded))
+    return sendPacked(raw, list)
+  })
+}

@@ -1,0 +1,40 @@
+import { type Database, OperatorError } from '@nearby/db'
+import { LIMITS } from '@nearby/domain/limits'
+import { createAuth } from './accounts/auth'
+import { createApp } from './app'
+import type { Log } from './log'
+import type { Services } from './services'
+import type { Settings } from './settings'
+
+export type ServerOptions = { database: Database; settings: Settings; log: Log; now(): Date }
+export type RunningServer = { url: string; services: Services; stop(): Promise<void> }
+
+function listen({ HOST, PORT }: Settings, app: ReturnType<typeof createApp>) {
+  try {
+    return Bun.serve({
+      hostname: HOST,
+      port: PORT,
+      maxRequestBodySize: 2 * LIMITS.imageBytes,
+      fetch: app.fetch,
+    })
+  } catch (error) {
+    const cause =
+      (error as NodeJS.ErrnoException).code === 'EADDRINUSE'
+        ? 'the port is in use, or HOST is not an address of this machine. Set PORT to another.'
+        : (error as Error).message
+    throw new OperatorError(`Cannot listen on ${HOST}:${PORT}: ${cause}`)
+  }
+}
+
+/** Serves the API and the web app. The database stays the caller's to close. */
+export async function startServer({
+  database,
+  settings,
+  log,
+  now,
+}: ServerOptions): Promise<RunningServer> {
+  const { db, signals } = database
+  const services = { db, signals, settings, log, now, auth: await createAuth(db, settings) }
+  const server = listen(settings, createApp(services))
+  return { url: server.url.origin, services, stop: () => server.stop() }
+}

@@ -6,6 +6,7 @@ import { authRouter } from './routes/auth'
 import { dayListRouter } from './routes/day-list'
 import { eventsRouter } from './routes/events'
 import { healthRouter } from './routes/health'
+import { imagesRouter } from './routes/images'
 import type { Services } from './services'
 import { webAppRouter } from './web/web-app'
 
@@ -15,6 +16,7 @@ export const createApp = (services: Services) =>
     .route('/events', dayListRouter(services))
     .use(settleWrites(services))
     .route('/health', healthRouter(services))
+    .route('/images', imagesRouter(services))
     .route('/auth', authRouter(services))
     .route('/events', eventsRouter(services))
     .route('/', webAppRouter())

@@ -2,6 +2,7 @@ import { type Database, OperatorError } from '@nearby/db'
 import { LIMITS } from '@nearby/domain/limits'
 import { createAuth } from './accounts/auth'
 import { createApp } from './app'
+import { keepClearingImages } from './images/clear-unused'
 import type { Log } from './log'
 import type { Services } from './services'
 import type { Settings } from './settings'
@@ -36,5 +37,10 @@ export async function startServer({
   const { db, signals } = database
   const services = { db, signals, settings, log, now, auth: await createAuth(db, settings) }
   const server = listen(settings, createApp(services))
-  return { url: server.url.origin, services, stop: () => server.stop() }
+  const stopClearingImages = keepClearingImages(services)
+  const stop = () => {
+    stopClearingImages()
+    return server.stop()
+  }
+  return { url: server.url.origin, services, stop }
 }

@@ -37,3 +37,13 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER business_renamed AFTER UPDATE OF name ON businesses
 FOR EACH ROW WHEN (OLD.name <> NEW.name) EXECUTE FUNCTION signal_renamed_business();
+--> statement-breakpoint
+-- Servers keep images in memory, and must forget those of a deleted account.
+CREATE FUNCTION signal_deleted_image() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_notify('nearby', '{"topic": "imagesDeleted", "data": null}');
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER image_deleted AFTER DELETE ON images
+FOR EACH ROW EXECUTE FUNCTION signal_deleted_image();

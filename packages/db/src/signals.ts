@@ -13,6 +13,7 @@ export type CatalogueChange = Box & { fromMs: number; toMs: number }
 /** Each topic's data, which must stay under 8,000 bytes as JSON. */
 export type Topics = {
   catalogue: CatalogueChange
+  imagesDeleted: null
 }
 
 export type Signals = {

@@ -3,6 +3,7 @@ export const LIMITS = {
   frameBytes: 8 * 1024,
   imageBytes: 15 * 1024 * 1024,
   imagePixels: 50_000_000,
+  uploadsPerMinute: 20,
   csvBytes: 100 * 1024 * 1024,
   titleLength: 100,
   nameLength: 100,

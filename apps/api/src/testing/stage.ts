@@ -3,9 +3,11 @@ import { businesses, events, users } from '@nearby/db/schema'
 import type { SignedIn } from '@nearby/domain/contracts/account'
 import { HOUR_MS, type Instant, toMs } from '@nearby/domain/day'
 import { eq } from 'drizzle-orm'
+import { storeImage } from '../images/store-image'
 import { createLog } from '../log'
 import { startServer } from '../server'
 import { readSettings } from '../settings'
+import { drawPicture, type PictureSeed } from './pictures'
 import { emptyTables, openTestDatabase } from './test-database'
 
 /** Saturday 9 January 2027, 18:00 in Italy. */
@@ -101,6 +103,12 @@ export async function openStage(variables: Record<string, string> = {}) {
     return event
   }
 
+  /** Stores the SVG, or a picture with a coloured square in each corner, and returns its id. */
+  async function addPoster(seed?: PictureSeed): Promise<string> {
+    return (await storeImage(server.services, { bytes: await drawPicture(seed), kind: 'poster' }))
+      .id
+  }
+
   async function addMember({ displayName = 'Giulia', moderator = false } = {}): Promise<SignedIn> {
     const email = `${crypto.randomUUID()}@example.com`
     const body = { email, password: STAGE_PASSWORD, displayName, acceptedTerms: true }
@@ -120,6 +128,7 @@ export async function openStage(variables: Record<string, string> = {}) {
     addEvent,
     addEvents,
     addMember,
+    addPoster,
     setNow(instant: Instant) {
       nowMs = toMs(instant)
     },

@@ -1,0 +1,42 @@
+import { uploadQuery } from '@nearby/domain/contracts/image'
+import { LIMITS } from '@nearby/domain/limits'
+import type { ImageSize } from '@nearby/domain/vocabulary'
+import { type Context, Hono } from 'hono'
+import { readId, readQuery } from '../http/input'
+import { countAttempt } from '../http/rate-limit'
+import { refusal } from '../http/refusal'
+import { createImageReader } from '../images/image-cache'
+import { storeImage } from '../images/store-image'
+import { membersOnly } from '../middleware/members'
+import type { Services } from '../services'
+
+const FILE_HEADERS = {
+  'content-type': 'image/webp',
+  'cache-control': 'public, max-age=31536000, immutable',
+}
+
+export function imagesRouter(services: Services) {
+  const readImage = createImageReader(services)
+
+  const answerWith = (size: ImageSize) => async (c: Context) => {
+    const file = await readImage({ id: readId(c), size })
+    if (!file) throw refusal(404, 'not_found')
+    return c.body(file, 200, FILE_HEADERS)
+  }
+
+  return new Hono()
+    .get('/:id', answerWith('full'))
+    .get('/:id/row', answerWith('row'))
+    .get('/:id/card', answerWith('card'))
+
+    .post('/', membersOnly(services), async (c) => {
+      const { kind } = readQuery(c, uploadQuery)
+      const ownerId = c.var.member.id
+      if (Number(c.req.header('content-length')) > LIMITS.imageBytes)
+        throw refusal(413, 'image_too_large')
+      if (!(await countAttempt(services, `upload ${ownerId}`, LIMITS.uploadsPerMinute)))
+        throw refusal(429, 'rate')
+      const bytes = new Uint8Array(await c.req.arrayBuffer())
+      return c.json(await storeImage(services, { bytes, kind, ownerId }), 201)
+    })
+}

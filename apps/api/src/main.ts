@@ -1,10 +1,12 @@
 import { OperatorError } from '@nearby/db'
 import { Command } from 'commander'
+import { importCommand } from './commands/import'
 import { serveCommand } from './commands/serve'
 
 const program = new Command('nearby')
   .description('Nearby Events Finder: the server, its web app and the tasks of its operator.')
   .addCommand(serveCommand)
+  .addCommand(importCommand)
 
 try {
   await program.parseAsync()

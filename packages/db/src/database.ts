@@ -1,4 +1,4 @@
-import type { Db } from './driver'
+import type { Db, Driver } from './driver'
 import { listenForSignals, type Signals } from './signals'
 
 export type Storage =
@@ -6,14 +6,23 @@ export type Storage =
 
 export type Database = { db: Db; signals: Signals; close(): Promise<void> }
 
-/** Opens the database, creating and migrating it as needed. */
+// Each is loaded on demand, so that a PostgreSQL server never pays for the embedded engine.
+async function openDriver(storage: Storage, options: { lend: boolean }): Promise<Driver> {
+  if (storage.kind === 'postgres')
+    return (await import('./postgres')).connectToPostgres(storage.url)
+  const folder = storage.kind === 'folder' ? storage.path : null
+  return (await import('./embedded')).openEmbedded(folder, options)
+}
+
+/** Opens the database for a server, creating and migrating it as needed. */
 export async function openDatabase(storage: Storage): Promise<Database> {
-  // Loaded on demand, so that a PostgreSQL server never pays for the embedded engine.
-  const driver =
-    storage.kind === 'postgres'
-      ? await (await import('./postgres')).connectToPostgres(storage.url)
-      : await (await import('./embedded')).openEmbedded(
-          storage.kind === 'folder' ? storage.path : null,
-        )
+  const driver = await openDriver(storage, { lend: true })
   return { db: driver.db, signals: await listenForSignals(driver), close: driver.close }
+}
+
+/** Opens the database for a command: through the server that holds it, if one does. */
+export async function visitDatabase(storage: Storage): Promise<Omit<Database, 'signals'>> {
+  const borrowed =
+    storage.kind === 'folder' && (await (await import('./postgres')).borrowEmbedded(storage.path))
+  return borrowed || openDriver(storage, { lend: false })
 }

@@ -20,5 +20,7 @@ export type Driver = {
   close(): Promise<void>
 }
 
+export const socketPathIn = (folder: string) => join(folder, 'socket')
+
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const
 export const MIGRATIONS = { migrationsFolder: join(import.meta.dir, '../migrations') }

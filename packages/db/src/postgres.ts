@@ -1,7 +1,9 @@
+import { once } from 'node:events'
+import { connect, Socket } from 'node:net'
 import { drizzle } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import pg from 'pg'
-import { DRIZZLE_OPTIONS, type Driver, type Listener, MIGRATIONS } from './driver'
+import { DRIZZLE_OPTIONS, type Driver, type Listener, MIGRATIONS, socketPathIn } from './driver'
 import { OperatorError } from './operator-error'
 
 const MIGRATION_LOCK = 20_270_109
@@ -56,6 +58,28 @@ async function keepListening(config: pg.ClientConfig, channel: string, listener:
 export async function connectToPostgres(url: string): Promise<Driver> {
   const config = { connectionString: url, connectionTimeoutMillis: 5000, keepAlive: true }
   await migrateOneAtATime(config)
+  return pooled(config)
+}
+
+/** The embedded database of the server that holds `folder`, or null when none does. */
+export async function borrowEmbedded(folder: string): Promise<Driver | null> {
+  const path = socketPathIn(folder)
+  const probe = connect(path)
+  const answers = await once(probe, 'connect').then(
+    () => true,
+    () => false,
+  )
+  probe.destroy()
+  if (!answers) return null
+  // pg would derive the file's name from a port number.
+  const stream = () => {
+    const socket = new Socket()
+    return Object.assign(socket, { connect: () => Socket.prototype.connect.call(socket, path) })
+  }
+  return pooled({ stream, user: 'nearby', ssl: false })
+}
+
+function pooled(config: pg.ClientConfig): Driver {
   const pool = new pg.Pool(config).on('error', ignoreDrop)
   pool.on('connect', (client) => client.on('error', ignoreDrop))
   const stops: (() => Promise<void>)[] = [() => pool.end()]

@@ -1,4 +1,4 @@
-import { type Db, openDatabase } from '@nearby/db'
+import { type Db, visitDatabase } from '@nearby/db'
 import { readSettings, type Settings, storageOf } from '../settings'
 
 export type TaskContext = {
@@ -19,7 +19,7 @@ export type OperatorTask<Input> = {
 
 export async function runTask<Input>(task: OperatorTask<Input>, input: Input): Promise<void> {
   const settings = readSettings(process.env)
-  const { db, close } = await openDatabase(storageOf(settings))
+  const { db, close } = await visitDatabase(storageOf(settings))
   try {
     const context = { db, settings, now: () => new Date(), print: console.log, warn: console.error }
     process.exitCode = await task.run(context, input)

@@ -8,5 +8,6 @@ const bun = createRequire(import.meta.url).resolve('bun/bin/bun.exe')
 const main = fileURLToPath(new URL('../apps/api/src/main.ts', import.meta.url))
 
 const child = spawn(bun, [main, ...process.argv.slice(2)], { stdio: 'inherit' })
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal))
+for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM']))
+  process.on(signal, () => child.kill(signal))
 child.on('exit', (status) => process.exit(status ?? 1))

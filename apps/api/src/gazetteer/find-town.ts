@@ -27,7 +27,8 @@ const keyOf = (name: string) =>
 function indexBy(settlements: Settlement[], keysOf: (settlement: Settlement) => string[]) {
   const index = new Map<string, Settlement[]>()
   for (const settlement of settlements) {
-    for (const key of new Set(keysOf(settlement)))
+    // A name in another alphabet folds to nothing, and would match every other such name.
+    for (const key of new Set(keysOf(settlement).filter(Boolean)))
       index.set(key, [...(index.get(key) ?? []), settlement])
   }
   return index

@@ -3,10 +3,13 @@ import { HTTPException } from 'hono/http-exception'
 import { refusal } from './http/refusal'
 import { settleWrites } from './middleware/settle-writes'
 import { authRouter } from './routes/auth'
+import { dashboardRouter } from './routes/dashboard'
 import { dayListRouter } from './routes/day-list'
 import { eventsRouter } from './routes/events'
 import { healthRouter } from './routes/health'
 import { imagesRouter } from './routes/images'
+import { ownBusinessesRouter } from './routes/own-businesses'
+import { ownEventsRouter } from './routes/own-events'
 import type { Services } from './services'
 import { webAppRouter } from './web/web-app'
 
@@ -19,6 +22,9 @@ export const createApp = (services: Services) =>
     .route('/images', imagesRouter(services))
     .route('/auth', authRouter(services))
     .route('/events', eventsRouter(services))
+    .route('/events', ownEventsRouter(services))
+    .route('/businesses', ownBusinessesRouter(services))
+    .route('/account', dashboardRouter(services))
     .route('/', webAppRouter())
     .notFound(() => refusal(404, 'not_found').getResponse())
     .onError((error, c) => {

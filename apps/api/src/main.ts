@@ -1,5 +1,6 @@
 import { OperatorError } from '@nearby/db'
 import { Command } from 'commander'
+import { assignCommand } from './commands/assign'
 import { importCommand } from './commands/import'
 import { serveCommand } from './commands/serve'
 
@@ -7,6 +8,7 @@ const program = new Command('nearby')
   .description('Nearby Events Finder: the server, its web app and the tasks of its operator.')
   .addCommand(serveCommand)
   .addCommand(importCommand)
+  .addCommand(assignCommand)
 
 try {
   await program.parseAsync()

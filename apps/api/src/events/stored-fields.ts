@@ -1,6 +1,8 @@
 import type { EventInput } from '@nearby/domain/contracts/event-input'
 import type { Place } from '@nearby/domain/contracts/place'
 import { toCents } from '@nearby/domain/price'
+import { sql } from 'drizzle-orm'
+import { toSnakeCase } from 'drizzle-orm/casing'
 
 /** The columns that an organiser's form and an imported row both fill. */
 export const storedFields = (input: EventInput, place: Place) => ({
@@ -17,3 +19,9 @@ export const storedFields = (input: EventInput, place: Place) => ({
 })
 
 export type StoredFields = ReturnType<typeof storedFields>
+
+/** For an upsert: sets each of these fields to the value that the insert proposed. */
+export const asProposed = (fields: object) =>
+  Object.fromEntries(
+    Object.keys(fields).map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]),
+  )

@@ -87,8 +87,9 @@ export function rowReader(now: Date, monthFirst: boolean): (cells: Cells) => Rea
 
     const town = `${place.province}|${nameKey(place.city)}`
     const name = named.data.organiser || place.city
+    // A spreadsheet may write the id 12 as 12.0.
     const identity = named.data.id
-      ? `id|${named.data.id}`
+      ? `id|${named.data.id.replace(/^(\d+)[.,]0+$/, '$1')}`
       : `${Number(input.data.startAt)}|${nameKey(input.data.title)}`
     return {
       ended,

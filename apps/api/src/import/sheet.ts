@@ -77,6 +77,8 @@ async function findHeader(bytes: Buffer): Promise<Header> {
 }
 
 function checkColumns(path: string, columns: (ColumnName | undefined)[]) {
+  if (columns.length === 0)
+    throw new OperatorError(`${path} has no header row. It needs: ${REQUIRED_COLUMNS.join(', ')}.`)
   const missing = REQUIRED_COLUMNS.filter((column) => !columns.includes(column))
   if (missing.length > 0)
     throw new OperatorError(

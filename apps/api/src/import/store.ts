@@ -4,8 +4,8 @@ import { businesses, events } from '@nearby/db/schema'
 import { hasEnded } from '@nearby/domain/schedule'
 import type { BusinessKind } from '@nearby/domain/vocabulary'
 import { type Column, eq, getTableColumns, sql } from 'drizzle-orm'
-import { toSnakeCase } from 'drizzle-orm/casing'
-import type { StoredFields } from '../events/stored-fields'
+import { asProposed, type StoredFields } from '../events/stored-fields'
+import { placeOf } from '../organisers/placing'
 import type { ImportedEvent } from './read-row'
 
 export type Outcome = 'added' | 'updated' | 'unchanged' | 'kept' | 'ended'
@@ -62,11 +62,12 @@ async function ensureBusinesses(db: Db, batch: ImportedEvent[], now: Date) {
   const known = await find()
   const missing = [...firsts.values()]
     .filter(({ organiser }) => !known.has(organiser.importKey))
-    .map(({ organiser, fields }) => {
-      const { address, city, province, lat, lng, precision } = fields
-      const place = { address, city, province, lat, lng, precision }
-      return { ...organiser, ...place, kind: kindOf(fields), createdAt: now }
-    })
+    .map(({ organiser, fields }) => ({
+      ...organiser,
+      ...placeOf(fields),
+      kind: kindOf(fields),
+      createdAt: now,
+    }))
   if (missing.length === 0) return known
   await db.insert(businesses).values(missing).onConflictDoNothing()
   return find()
@@ -95,16 +96,12 @@ async function write(
     status: 'published' as const,
     updatedAt: now,
   }))
-  const fromFile = Object.keys(rows[0] ?? {}).map((name) => [
-    name,
-    sql`excluded.${sql.identifier(toSnakeCase(name))}`,
-  ])
   await db
     .insert(events)
     .values(rows)
     .onConflictDoUpdate({
       target: events.importKey,
-      set: Object.fromEntries(fromFile),
+      set: asProposed(rows[0] ?? {}),
       // Checked again here, for an owner or a moderator who acts while the import runs.
       setWhere: sql`not ${events.editedByOwner} and ${events.status} = 'published'`,
     })

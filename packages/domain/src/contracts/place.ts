@@ -35,5 +35,4 @@ export function pinFaults({ lat, lng }: { lat?: unknown; lng?: unknown }): Fault
   return isPoint && !provinceAt({ lat, lng }) ? { lat: 'outside_italy' } : {}
 }
 
-export const placeInput = z.object(placeFields)
-export type PlaceInput = z.output<typeof placeInput>
+export type PlaceInput = z.output<z.ZodObject<typeof placeFields>>

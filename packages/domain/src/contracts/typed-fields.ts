@@ -46,3 +46,6 @@ export const acrossFields = (rules: (values: Record<string, unknown>) => Faults)
     },
     { when: ({ value }) => typeof value === 'object' && value !== null },
   )
+
+/** The body of a PATCH: any fields. They are checked together with the stored ones. */
+export const patchInput = z.record(z.string(), z.unknown())

@@ -1,0 +1,1 @@
+export { UnknownAddress as default } from '@/screens/root/dead-ends'

@@ -1,0 +1,104 @@
+import type { EventSummary } from '@nearby/domain/contracts/event'
+import type { Day } from '@nearby/domain/day'
+import { readable, venueName } from '@nearby/domain/readable'
+import { t } from 'i18next'
+import { memo } from 'react'
+import { View } from 'react-native'
+import { useNow } from '@/device/clock'
+import { priceText } from '@/locales/formats'
+import { Poster } from '../poster/poster'
+import { SaveButton } from '../save-button'
+import { Icon } from '../ui/icon'
+import { Text } from '../ui/text'
+import { Touchable } from '../ui/touchable'
+import { useCardStyles } from './card-styles'
+import { openEvent } from './open-event'
+import { distanceWords, statusLine, timeText } from './wording'
+
+export type EventCardProps = {
+  event: EventSummary
+  /** From the user, or null without a position. */
+  km?: number | null
+  coarse?: boolean
+  /** The day whose list this is. Without one the card shows its date. */
+  listDay?: Day | null
+  large?: boolean
+}
+
+export const EventCard = memo(function EventCard({
+  event,
+  km = null,
+  coarse = false,
+  listDay = null,
+  large = false,
+}: EventCardProps) {
+  const styles = useCardStyles()
+  const status = statusLine(event, listDay, useNow())
+  const title = readable(event.title)
+  const venue = venueName(event)
+  const time = timeText(event, listDay)
+  const price = priceText(event)
+  const distance = km === null ? null : distanceWords(event, km, coarse)
+  const sentence = [
+    title,
+    venue,
+    event.city,
+    status?.text,
+    time,
+    price,
+    distance?.spoken,
+    event.example && t('common.example'),
+  ]
+
+  return (
+    <View testID="event-card" style={styles.card}>
+      <Touchable
+        aria-label={sentence.filter(Boolean).join(', ')}
+        style={large ? styles.large : styles.row}
+        onPress={() => openEvent(event)}
+      >
+        <Poster
+          event={event}
+          size={large ? 'card' : 'row'}
+          style={large ? styles.largePoster : styles.rowPoster}
+        />
+        <View style={styles.texts}>
+          {status && (
+            <View style={[styles.status, styles.clearOfHeart]}>
+              {status.tone === 'live' && <View style={styles.liveDot} />}
+              <Text variant="label" tone={status.tone} style={styles.shrinking}>
+                {status.text}
+              </Text>
+            </View>
+          )}
+          <Text
+            variant={large ? 'headline' : 'title'}
+            numberOfLines={2}
+            style={styles.clearOfHeart}
+          >
+            {title}
+          </Text>
+          <Text variant="small" tone="inkSoft" numberOfLines={2}>
+            <Text variant="small">{venue || event.city}</Text>
+            {venue && ` · ${event.city}`}
+          </Text>
+          <View style={styles.facts}>
+            <Text variant="fact" style={styles.time}>
+              {time}
+            </Text>
+            <Text variant="fact">{price}</Text>
+            {distance && (
+              <View style={styles.distance}>
+                <Icon name="near-me" size={13} tone="highlight" />
+                <Text variant="fact" tone="highlight">
+                  {distance.shown}
+                </Text>
+              </View>
+            )}
+          </View>
+        </View>
+      </Touchable>
+      <SaveButton event={event} style={large ? styles.largeHeart : styles.rowHeart} />
+    </View>
+  )
+})

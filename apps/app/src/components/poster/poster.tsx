@@ -1,0 +1,73 @@
+import type { EventSummary } from '@nearby/domain/contracts/event'
+import type { ImageSize } from '@nearby/domain/vocabulary'
+import { Image } from 'expo-image'
+import { useState } from 'react'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { imageAddress } from '@/data/api'
+import { useOnline } from '@/data/connection'
+import type { ArtSubject } from './art'
+import { DrawnPoster } from './drawn-poster'
+
+/** The least width over height that each size's frame has. */
+const SHAPES: Record<ImageSize, number> = { row: 0.7, card: 1.5, full: 1.1 }
+
+type PosterProps = {
+  event: ArtSubject & Pick<EventSummary, 'posterUrl' | 'posterColor'>
+  size: ImageSize
+  /** Must give the frame its size, so that nothing moves when the image arrives. */
+  style: StyleProp<ViewStyle>
+}
+
+/** The whole poster over a fill of itself, since flyers carry text to their edges; else drawn art. */
+export function Poster({
+  event: { id, category, title, posterUrl, posterColor },
+  size,
+  style,
+}: PosterProps) {
+  // One that failed offline gets another try when the connection returns.
+  const attempt = `${posterUrl} ${useOnline()}`
+  const [failed, setFailed] = useState<string | null>(null)
+  const shown = attempt === failed ? null : posterUrl
+  return (
+    <View
+      aria-hidden
+      testID="poster"
+      style={[
+        styles.frame,
+        style,
+        shown !== null && posterColor !== null && { backgroundColor: posterColor },
+      ]}
+    >
+      {shown === null ? (
+        <DrawnPoster id={id} category={category} title={title} shape={SHAPES[size]} />
+      ) : (
+        <>
+          {size !== 'row' && (
+            <Image
+              key={`fill ${shown}`}
+              accessibilityLabel=""
+              source={imageAddress(shown, 'row')}
+              contentFit="cover"
+              blurRadius={24}
+              style={styles.fill}
+            />
+          )}
+          <Image
+            key={shown}
+            accessibilityLabel=""
+            source={imageAddress(shown, size)}
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+            onError={() => setFailed(attempt)}
+          />
+        </>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  // Larger than the frame, which hides the pale edge that blurring leaves.
+  fill: { position: 'absolute', top: -40, right: -40, bottom: -40, left: -40, opacity: 0.85 },
+})

@@ -1,0 +1,28 @@
+let laterCode: Promise<void> | undefined
+
+/** Loads the code that the screens after Home share. The build names its file in the page. */
+export function loadLaterCode(): Promise<void> {
+  laterCode ??= new Promise((resolve, reject) => {
+    const src = document.querySelector('meta[name=later-code]')?.getAttribute('content')
+    if (!src) return resolve()
+    const onerror = () => {
+      laterCode = undefined
+      reject(new Error(`Could not load ${src}`))
+    }
+    document.head.append(
+      Object.assign(document.createElement('script'), { src, onload: () => resolve(), onerror }),
+    )
+  })
+  return laterCode
+}
+
+/** Browsers offer service workers only over HTTPS and on localhost. */
+export const keepShellOffline = (): void =>
+  void navigator.serviceWorker?.register('/service-worker.js').catch(() => {})
+
+/** A new release removes the old one's files, so only a reload is sure to help. */
+export const recoverScreen = (_renderAgain: () => void): void => window.location.reload()
+
+export function declareLanguage(language: string): void {
+  document.documentElement.lang = language
+}

@@ -1,0 +1,2 @@
+/** A browser can only buzz, which is far too strong for a tick. */
+export const hapticTick = (): void => {}

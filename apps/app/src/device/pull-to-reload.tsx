@@ -1,0 +1,1 @@
+export { RefreshControl as PullToReload } from 'react-native'

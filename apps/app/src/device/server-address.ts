@@ -1,0 +1,5 @@
+/** Set when the app is built. The default suits a simulator on the server's own machine. */
+export const SERVER_URL = (process.env.EXPO_PUBLIC_SERVER_URL || 'http://localhost:3000').replace(
+  /\/$/,
+  '',
+)

@@ -1,0 +1,41 @@
+import { strings } from './strings'
+
+/** The codes that any route or contract may give. A subject's own codes stand with its strings. */
+export const errors = strings(
+  {
+    required: 'Fill this in.',
+    invalid: "This isn't valid.",
+    too_long: 'This is too long.',
+    invalid_date: "This isn't a date.",
+    invalid_email: "This isn't an e-mail address.",
+    invalid_link: 'Enter a link that starts with https://',
+    invalid_price: 'Enter an amount, such as 7.50.',
+    price_range: 'Prices go from €0 to €1000.',
+    unknown_province: 'Choose a province from the list.',
+    offline: "You're offline. Try again when the connection is back.",
+    timeout: 'The server took too long. Try again.',
+    server_error: 'Something went wrong on the server. Try again.',
+    signed_out: 'Sign in again to continue.',
+    forbidden: "Your account can't do this.",
+    not_found: 'This is no longer available.',
+    rate: 'Too many tries. Wait a minute.',
+  },
+  {
+    required: 'Compila questo campo.',
+    invalid: 'Valore non valido.',
+    too_long: 'Il testo è troppo lungo.',
+    invalid_date: 'Non è una data.',
+    invalid_email: 'Non è un indirizzo e-mail.',
+    invalid_link: 'Inserisci un link che inizi con https://',
+    invalid_price: 'Inserisci un importo, ad esempio 7,50.',
+    price_range: 'I prezzi vanno da €0 a €1000.',
+    unknown_province: "Scegli una provincia dall'elenco.",
+    offline: 'Sei offline. Riprova quando torna la connessione.',
+    timeout: 'Il server non ha risposto in tempo. Riprova.',
+    server_error: 'Errore del server. Riprova.',
+    signed_out: 'Accedi di nuovo per continuare.',
+    forbidden: 'Il tuo account non può farlo.',
+    not_found: 'Non è più disponibile.',
+    rate: 'Troppi tentativi. Attendi un minuto.',
+  },
+)

@@ -1,0 +1,37 @@
+import { getLocales } from 'expo-localization'
+import i18next from 'i18next'
+import { initReactI18next } from 'react-i18next'
+import { card } from './card'
+import { common } from './common'
+import { errors } from './errors'
+import { home } from './home'
+
+export type Language = 'en' | 'it'
+
+const translation = (language: Language) => ({
+  card: card[language],
+  common: common[language],
+  errors: errors[language],
+  home: home[language],
+})
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: ReturnType<typeof translation> }
+  }
+}
+
+const spoken = getLocales().map(({ languageCode }) => languageCode)
+
+/** The first of the device's languages that the app speaks. */
+export const LANGUAGE: Language = spoken.find((code) => code === 'en' || code === 'it') ?? 'en'
+
+export function startTranslations(): void {
+  void i18next.use(initReactI18next).init({
+    lng: LANGUAGE,
+    resources: { [LANGUAGE]: { translation: translation(LANGUAGE) } },
+    initAsync: false,
+    // React renders every string as text, and users' text is never read as a template.
+    interpolation: { escapeValue: false, skipOnVariables: true },
+  })
+}

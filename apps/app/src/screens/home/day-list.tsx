@@ -1,0 +1,112 @@
+import type { Day } from '@nearby/domain/day'
+import type { Reached } from '@nearby/domain/reach'
+import { useScrollToTop } from 'expo-router'
+import { t } from 'i18next'
+import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { EventCard } from '@/components/event-card/event-card'
+import { refreshDayLists } from '@/data/day-lists'
+import { useNow } from '@/device/clock'
+import { refreshPosition } from '@/device/position'
+import { PullToReload } from '@/device/pull-to-reload'
+import { GUTTER, SPACE } from '@/styles/metrics'
+import { usePalette } from '@/styles/theme'
+import { type DayRow, layOutDay } from './day-rows'
+import { EndedLine, FoldedLine } from './quiet-lines'
+
+type DayListProps = {
+  /** Changes with the day, the category or the place. Each such list opens at its top. */
+  listId: string
+  day: Day
+  reached: Reached[] | undefined
+  coarse: boolean
+  header: ReactElement
+  footer: ReactElement
+  onEndReached?(): void
+}
+
+// By position, so that a switch of day refills the cards on screen instead of mounting new ones.
+const keyOf = (_: DayRow, position: number) => String(position)
+
+export function DayList({
+  listId,
+  day,
+  reached,
+  coarse,
+  header,
+  footer,
+  onEndReached,
+}: DayListProps) {
+  const now = useNow()
+  const { highlight, card } = usePalette()
+  const list = useRef<FlatList<DayRow>>(null)
+  const [unfoldedList, setUnfoldedList] = useState<string | null>(null)
+  const [refreshing, setRefreshing] = useState(false)
+  const rows = useMemo(
+    () => layOutDay(reached ?? [], now, unfoldedList === listId),
+    [reached, now, unfoldedList, listId],
+  )
+
+  useScrollToTop(list)
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a new list is the reason to scroll
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listId])
+
+  const renderRow = useCallback(
+    ({ item: row }: { item: DayRow }) => (
+      <View style={styles.row}>
+        {row.kind === 'folded' ? (
+          <FoldedLine count={row.count} onPress={() => setUnfoldedList(listId)} />
+        ) : row.kind === 'ended' ? (
+          <EndedLine item={row.item} coarse={coarse} />
+        ) : (
+          <EventCard
+            event={row.item.event}
+            km={row.item.km}
+            coarse={coarse}
+            listDay={day}
+            large={row.kind === 'large'}
+          />
+        )}
+      </View>
+    ),
+    [listId, day, coarse],
+  )
+
+  async function refresh() {
+    setRefreshing(true)
+    await Promise.all([refreshPosition(), refreshDayLists()])
+    setRefreshing(false)
+  }
+
+  return (
+    <FlatList
+      ref={list}
+      testID="day-list"
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+      initialNumToRender={5}
+      maxToRenderPerBatch={2}
+      windowSize={3}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      onEndReached={onEndReached}
+      refreshControl={
+        <PullToReload
+          refreshing={refreshing}
+          onRefresh={refresh}
+          aria-label={t('home.refreshing')}
+          tintColor={highlight}
+          colors={[highlight]}
+          progressBackgroundColor={card}
+        />
+      }
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingBottom: SPACE.m },
+  row: { paddingBottom: SPACE.m },
+})

@@ -1,0 +1,38 @@
+import { SplashScreen, Stack, usePathname } from 'expo-router'
+import { useEffect, useState } from 'react'
+import { stayDarkUntilEventIsKnown } from '@/components/shown-theme'
+import { startUp } from '@/data/start-up'
+import { declareLanguage } from '@/device/app-shell'
+import { startClock } from '@/device/clock'
+import { keepPositionFresh } from '@/device/position'
+import { LANGUAGE, startTranslations } from '@/locales'
+import { Overlays } from './overlays'
+import { Providers } from './providers'
+
+void SplashScreen.preventAutoHideAsync()
+startTranslations()
+declareLanguage(LANGUAGE)
+
+/** Draws nothing over the dark splash until the remembered theme is known. */
+export function RootLayout() {
+  const [firstPath] = useState(usePathname())
+  const [ready, setReady] = useState(false)
+
+  useEffect(() => {
+    if (firstPath.startsWith('/e/')) stayDarkUntilEventIsKnown()
+    void startUp().then(() => setReady(true))
+  }, [firstPath])
+  useEffect(startClock, [])
+  useEffect(keepPositionFresh, [])
+  useEffect(() => {
+    if (ready) SplashScreen.hide()
+  }, [ready])
+
+  if (!ready) return null
+  return (
+    <Providers>
+      <Stack screenOptions={{ headerShown: false }} />
+      <Overlays />
+    </Providers>
+  )
+}

@@ -1,0 +1,9 @@
+// Stand-ins for native modules that every screen reaches, from their own makers.
+require('react-native-gesture-handler/jestSetup')
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+)
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+)

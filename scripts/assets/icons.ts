@@ -1,0 +1,44 @@
+// Copies the icons that the app uses from Material Design Icons. Run it with `npm run icons`.
+import { join } from 'node:path'
+import * as mdi from '@mdi/js'
+
+const NAMES = `
+  account-outline
+  alert-circle-outline
+  arrow-left
+  calendar
+  calendar-blank-outline
+  calendar-star
+  check
+  chevron-down
+  chevron-left
+  chevron-right
+  close
+  cloud-off-outline
+  crosshairs-gps
+  handshake-outline
+  heart
+  heart-outline
+  magnify
+  map-outline
+  map-marker-outline
+  menu-down
+  near-me
+  pencil
+  weather-night
+  white-balance-sunny
+`
+
+const paths: Record<string, string> = { ...mdi }
+const icons = NAMES.trim()
+  .split(/\s+/)
+  .map((name) => {
+    const path = paths[`mdi-${name}`.replace(/-(.)/g, (_, first) => first.toUpperCase())]
+    if (!path) throw new Error(`There is no icon named ${name}`)
+    return [name, path]
+  })
+
+await Bun.write(
+  join(import.meta.dir, '../../apps/app/src/components/ui/icons.generated.json'),
+  `${JSON.stringify(Object.fromEntries(icons), null, 2)}\n`,
+)

@@ -14,6 +14,8 @@ export type CatalogueChange = Box & { fromMs: number; toMs: number }
 export type Topics = {
   catalogue: CatalogueChange
   imagesDeleted: null
+  /** Without `sessionId`, every session of that user. */
+  sessionsEnded: { userId: string; sessionId?: string }
 }
 
 export type Signals = {

@@ -6,16 +6,21 @@ const NAMES = `
   account-outline
   alert-circle-outline
   arrow-left
+  bell-off-outline
+  bell-outline
   calendar
   calendar-blank-outline
   calendar-star
   check
+  checkbox-blank-outline
+  checkbox-marked
   chevron-down
   chevron-left
   chevron-right
   close
   cloud-off-outline
   crosshairs-gps
+  file-document-outline
   handshake-outline
   heart
   heart-outline
@@ -25,6 +30,7 @@ const NAMES = `
   menu-down
   near-me
   pencil
+  shield-lock-outline
   weather-night
   white-balance-sunny
 `

@@ -2,6 +2,7 @@ import { Hono } from 'hono'
 import { HTTPException } from 'hono/http-exception'
 import { refusal } from './http/refusal'
 import { settleWrites } from './middleware/settle-writes'
+import { accountRouter } from './routes/account'
 import { authRouter } from './routes/auth'
 import { dashboardRouter } from './routes/dashboard'
 import { dayListRouter } from './routes/day-list'
@@ -21,6 +22,7 @@ export const createApp = (services: Services) =>
     .route('/health', healthRouter(services))
     .route('/images', imagesRouter(services))
     .route('/auth', authRouter(services))
+    .route('/account', accountRouter(services))
     .route('/events', eventsRouter(services))
     .route('/events', ownEventsRouter(services))
     .route('/businesses', ownBusinessesRouter(services))

@@ -1,4 +1,5 @@
-import { users } from '@nearby/db/schema'
+import { sendSignal } from '@nearby/db'
+import { sessions, users } from '@nearby/db/schema'
 import { credentials, registration, type SignedIn } from '@nearby/domain/contracts/account'
 import { LIMITS } from '@nearby/domain/limits'
 import { isAPIError } from 'better-auth/api'
@@ -9,6 +10,7 @@ import { clientAddress } from '../http/client-address'
 import { readBody } from '../http/input'
 import { countAttempt, forgetAttempts } from '../http/rate-limit'
 import { refusal } from '../http/refusal'
+import { membersOnly } from '../middleware/members'
 import type { Services } from '../services'
 
 export function authRouter(services: Services) {
@@ -58,5 +60,12 @@ export function authRouter(services: Services) {
         })
       await forgetAttempts(services, key)
       return c.json(await signedIn(response.user.id, headers))
+    })
+
+    .post('/logout', membersOnly(services), async (c) => {
+      const { member, sessionId } = c.var
+      await db.delete(sessions).where(eq(sessions.id, sessionId))
+      await sendSignal(db, 'sessionsEnded', { userId: member.id, sessionId })
+      return c.body(null, 204)
     })
 }

@@ -5,7 +5,6 @@ import { watchReducedMotion } from '@/device/reduced-motion'
 import { watchConnection } from './connection'
 import { usePreferences } from './preferences'
 import { restoreSession } from './session'
-import { restoreQueries } from './stored-queries'
 
 let started: Promise<unknown> | undefined
 
@@ -21,7 +20,6 @@ export function startUp(): Promise<unknown> {
       refreshPosition(),
       usePreferences.persist.rehydrate(),
       restoreSession(),
-      restoreQueries(),
       watchReducedMotion(),
     ])
   }

@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization'
 import i18next from 'i18next'
 import { initReactI18next } from 'react-i18next'
+import { account } from './account'
 import { card } from './card'
 import { common } from './common'
 import { errors } from './errors'
@@ -9,6 +10,7 @@ import { home } from './home'
 export type Language = 'en' | 'it'
 
 const translation = (language: Language) => ({
+  account: account[language],
   card: card[language],
   common: common[language],
   errors: errors[language],

@@ -1,0 +1,55 @@
+import type { Member } from '@nearby/domain/contracts/account'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { GuestNotice } from '@/components/guest-notice'
+import { LegalRows } from '@/components/legal-rows'
+import { Screen } from '@/components/screen'
+import { Button } from '@/components/ui/button'
+import { Row } from '@/components/ui/row'
+import { logOut } from '@/data/account'
+import { useMember } from '@/data/session'
+import { DeleteAccount } from './delete-account'
+import { LeadTime } from './lead-time'
+import { NameSheet } from './name-sheet'
+
+function MemberRows({ member }: { member: Member }) {
+  const { t } = useTranslation()
+  const [naming, setNaming] = useState(false)
+  return (
+    <>
+      <Row
+        icon="pencil"
+        title={member.displayName}
+        detail={member.email}
+        onPress={() => setNaming(true)}
+      />
+      {naming && <NameSheet name={member.displayName} onClose={() => setNaming(false)} />}
+      <LeadTime chosen={member.reminderLeadMin} />
+      <View>
+        {/* The member's other screens, one row each. */}
+
+        <LegalRows />
+      </View>
+      <Button label={t('account.signOut')} onPress={logOut} />
+      <DeleteAccount />
+    </>
+  )
+}
+
+export default function AccountScreen() {
+  const { t } = useTranslation()
+  const member = useMember()
+  return (
+    <Screen tab title={t('common.tabs.me')}>
+      {member ? (
+        <MemberRows key={member.id} member={member} />
+      ) : (
+        <View>
+          <GuestNotice icon="account-outline" />
+          <LegalRows />
+        </View>
+      )}
+    </Screen>
+  )
+}

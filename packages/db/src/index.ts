@@ -1,4 +1,5 @@
 export { type Database, openDatabase, type Storage, visitDatabase } from './database'
 export type { Db } from './driver'
+export { type StorageFault, storageFaultOf } from './faults'
 export { OperatorError } from './operator-error'
 export { type CatalogueChange, type Signals, sendSignal, type Topics } from './signals'

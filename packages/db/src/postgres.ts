@@ -23,6 +23,9 @@ async function migrateOneAtATime(config: pg.ClientConfig) {
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK])
     await migrate(drizzle(client), MIGRATIONS)
+  } catch (error) {
+    const { message } = ((error as Error).cause ?? error) as Error
+    throw new OperatorError(`Cannot set up the database in DATABASE_URL: ${message}`)
   } finally {
     await client.end()
   }
@@ -56,7 +59,7 @@ async function keepListening(config: pg.ClientConfig, channel: string, listener:
 }
 
 export async function connectToPostgres(url: string): Promise<Driver> {
-  const config = { connectionString: url, connectionTimeoutMillis: 5000, keepAlive: true }
+  const config = { connectionString: url, connectionTimeoutMillis: 5000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 }
   await migrateOneAtATime(config)
   return pooled(config)
 }
@@ -79,9 +82,20 @@ export async function borrowEmbedded(folder: string): Promise<Driver | null> {
   return pooled({ stream, user: 'nearby', ssl: false })
 }
 
+// Drizzle never returns a connection that drops at `begin`, and ten of those would empty the pool.
+function discard(client: pg.PoolClient, error: Error) {
+  const { release } = client
+  client.release = ignoreDrop
+  try {
+    release(error)
+  } catch {
+    // It was idle, so the pool removes it by itself.
+  }
+}
+
 function pooled(config: pg.ClientConfig): Driver {
   const pool = new pg.Pool(config).on('error', ignoreDrop)
-  pool.on('connect', (client) => client.on('error', ignoreDrop))
+  pool.on('connect', (client) => client.on('error', (error) => discard(client, error)))
   const stops: (() => Promise<void>)[] = [() => pool.end()]
   return {
     db: drizzle(pool, DRIZZLE_OPTIONS),

@@ -1,6 +1,9 @@
 import { Hono } from 'hono'
-import { HTTPException } from 'hono/http-exception'
+import { trustProxies } from './http/client-address'
+import { answerFailure } from './http/failures'
+import { logRequests } from './http/log-requests'
 import { refusal } from './http/refusal'
+import { securityHeaders } from './http/security-headers'
 import { settleWrites } from './middleware/settle-writes'
 import { accountRouter } from './routes/account'
 import { authRouter } from './routes/auth'
@@ -18,6 +21,7 @@ export const createApp = (services: Services) =>
   new Hono()
     // The busiest route comes before all middleware, so that a cached answer runs none.
     .route('/events', dayListRouter(services))
+    .use(logRequests(services), securityHeaders(services.settings), trustProxies(services.settings))
     .use(settleWrites(services))
     .route('/health', healthRouter(services))
     .route('/images', imagesRouter(services))
@@ -29,8 +33,4 @@ export const createApp = (services: Services) =>
     .route('/account', dashboardRouter(services))
     .route('/', webAppRouter())
     .notFound(() => refusal(404, 'not_found').getResponse())
-    .onError((error, c) => {
-      if (error instanceof HTTPException) return error.getResponse()
-      services.log.error({ err: error, method: c.req.method, path: c.req.path }, 'request failed')
-      return refusal(500, 'server_error').getResponse()
-    })
+    .onError(answerFailure(services))

@@ -1,11 +1,18 @@
-import { OperatorError } from '@nearby/db'
+import { OperatorError, storageFaultOf } from '@nearby/db'
 import { Command } from 'commander'
 import { assignCommand } from './commands/assign'
 import { importCommand } from './commands/import'
 import { serveCommand } from './commands/serve'
+import { SETTINGS_HELP } from './settings'
+
+const STORAGE_FAULTS = {
+  storage_full: 'The disk is full. Make room and run the command again.',
+  database_unavailable: 'The database stopped answering. Run the command again once it is back.',
+}
 
 const program = new Command('nearby')
   .description('Nearby Events Finder: the server, its web app and the tasks of its operator.')
+  .addHelpText('after', SETTINGS_HELP)
   .addCommand(serveCommand)
   .addCommand(importCommand)
   .addCommand(assignCommand)
@@ -13,7 +20,9 @@ const program = new Command('nearby')
 try {
   await program.parseAsync()
 } catch (error) {
-  if (!(error instanceof OperatorError)) throw error
-  console.error(`nearby: ${error.message}`)
+  const fault = storageFaultOf(error)
+  const message = error instanceof OperatorError ? error.message : fault && STORAGE_FAULTS[fault]
+  if (!message) throw error
+  console.error(`nearby: ${message}`)
   process.exit(1)
 }

@@ -2,6 +2,7 @@ import { type Database, OperatorError } from '@nearby/db'
 import { LIMITS } from '@nearby/domain/limits'
 import { createAuth } from './accounts/auth'
 import { createApp } from './app'
+import { drain } from './http/drain'
 import { keepClearingImages } from './images/clear-unused'
 import type { Log } from './log'
 import type { Services } from './services'
@@ -15,6 +16,10 @@ function listen({ HOST, PORT }: Settings, app: ReturnType<typeof createApp>) {
     return Bun.serve({
       hostname: HOST,
       port: PORT,
+      development: false,
+      reusePort: false,
+      // Longer than proxies keep a connection idle, so that none reuses one just as it closes.
+      idleTimeout: 130,
       maxRequestBodySize: 2 * LIMITS.imageBytes,
       fetch: app.fetch,
     })
@@ -40,7 +45,7 @@ export async function startServer({
   const stopClearingImages = keepClearingImages(services)
   const stop = () => {
     stopClearingImages()
-    return server.stop()
+    return drain(server)
   }
   return { url: server.url.origin, services, stop }
 }

@@ -11,25 +11,62 @@ const environment = z.object({
     .int(PORT_RULE)
     .min(0, PORT_RULE)
     .max(65_535, PORT_RULE)
-    .default(3000),
-  HOST: z.string().default('127.0.0.1'),
+    .default(3000)
+    .describe('the port to listen on (3000)'),
+  HOST: z
+    .string()
+    .default('127.0.0.1')
+    .describe('the address to listen on (127.0.0.1); 0.0.0.0 for all'),
   DATA_DIR: z
     .string()
     .default('./data')
-    .transform((path) => resolve(path)),
+    .transform((path) => resolve(path))
+    .describe('where the embedded database lives (./data)'),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
-    .optional(),
-  PUBLIC_URL: webAddress.transform((url) => new URL(url).origin).optional(),
-  AUTH_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
+    .optional()
+    .describe('a PostgreSQL database to use in place of the embedded one'),
+  PUBLIC_URL: webAddress
+    .transform((url) => new URL(url).origin)
+    .optional()
+    .describe('the address that people open, as in https://events.example.com'),
+  TRUSTED_PROXIES: z
+    .string()
+    .regex(/^\d$/, 'must be the number of proxies, from 0 to 9')
+    .transform(Number)
+    .default(0)
+    .describe('how many proxies in front of the server append to X-Forwarded-For (0)'),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error')
+    .default('info')
+    .describe('debug, info, warn or error (info); debug logs each request'),
+  MAPBOX_TOKEN: z
+    .string()
+    .regex(/^pk\./, 'must be a public token, starting with pk.')
+    .optional()
+    .describe('a public Mapbox token, for streets on the map'),
+  AUTH_SECRET: z
+    .string()
+    .min(32, 'must have at least 32 characters')
+    .optional()
+    .describe('signs sessions (generated and kept in the database)'),
 })
 
 export type Settings = z.output<typeof environment>
 
+export const SETTING_NAMES = Object.keys(environment.shape)
+
+export const SETTINGS_HELP = [
+  '\nSettings, from the environment or a .env file in the current folder:',
+  ...Object.entries(environment.shape).map(
+    ([name, { description }]) => `  ${name.padEnd(26)}${description}`,
+  ),
+].join('\n')
+
 /** Reads the settings from environment variables. A blank one counts as unset. */
 export function readSettings(variables: Record<string, string | undefined>): Settings {
-  const given = Object.entries(variables).filter(([, value]) => value?.trim())
+  const given = Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined])
   const { data, error } = environment.safeParse(Object.fromEntries(given))
   if (data) return data
   const faults = new Set(error.issues.map(({ path, message }) => `${path.join('.')} ${message}`))

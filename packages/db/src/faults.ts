@@ -7,9 +7,11 @@ export class DatabaseStopped extends Error {
 
 const FULL = /^(53100|ENOSPC|EDQUOT)$/
 // Lost connections, exhausted resources, shutdowns, I/O errors, and a primary turned read-only.
-const UNAVAILABLE = /^(08...|53...|57P0.|58...|25006|ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND)$/
+const UNAVAILABLE =
+  /^(08...|53...|57P0.|58...|25006|ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND)$/
 // pg gives these no code.
-const DROPPED = /^(Connection terminated|Client has encountered|timeout exceeded|Query read timeout)/
+const DROPPED =
+  /^(Connection terminated|Client has encountered|timeout exceeded|Query read timeout)/
 
 /** Tells a fault of the disk or the database server, which passes, from a fault in a query. */
 export function storageFaultOf(error: unknown): StorageFault | null {
@@ -18,5 +20,8 @@ export function storageFaultOf(error: unknown): StorageFault | null {
   if (FULL.test(code)) return 'storage_full'
   const isDown = UNAVAILABLE.test(code) || DROPPED.test(error.message) || severity === 'PANIC'
   if (isDown) return 'database_unavailable'
-  return storageFaultOf(error.cause) ?? (error instanceof DatabaseStopped ? 'database_unavailable' : null)
+  return (
+    storageFaultOf(error.cause) ??
+    (error instanceof DatabaseStopped ? 'database_unavailable' : null)
+  )
 }

@@ -13,8 +13,9 @@ const RECONNECT_AFTER_MS = 500
 const ignoreDrop = () => {}
 
 async function migrateOneAtATime(config: pg.ClientConfig) {
-  const client = new pg.Client(config).on('error', ignoreDrop)
+  let client: pg.Client
   try {
+    client = new pg.Client(config).on('error', ignoreDrop)
     await client.connect()
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException
@@ -45,6 +46,7 @@ async function keepListening(config: pg.ClientConfig, channel: string, listener:
     await client.connect()
     await client.query(`listen ${pg.escapeIdentifier(channel)}`)
     client.once('end', () => {
+      if (stopped) return
       listener.onLive(false)
       reconnectSoon()
     })
@@ -59,7 +61,12 @@ async function keepListening(config: pg.ClientConfig, channel: string, listener:
 }
 
 export async function connectToPostgres(url: string): Promise<Driver> {
-  const config = { connectionString: url, connectionTimeoutMillis: 5000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 }
+  const config = {
+    connectionString: url,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  }
   await migrateOneAtATime(config)
   return pooled(config)
 }

@@ -15,11 +15,28 @@ export function checked<T extends z.ZodType>(contract: T, input: unknown): z.out
 export const readQuery = <T extends z.ZodType>(c: Context, contract: T) =>
   checked(contract, c.req.query())
 
+/** The body, refused with `tooLarge` as soon as it is known to be over `limit` bytes. */
+export async function readBytes(
+  c: Context,
+  limit: number,
+  tooLarge = 'body_too_large',
+): Promise<Uint8Array<ArrayBuffer>> {
+  const length = c.req.header('content-length')
+  if (Number(length) > limit) throw refusal(413, tooLarge)
+  if (length) return new Uint8Array(await c.req.arrayBuffer())
+  // A chunked body states no length, so it is counted as it comes.
+  const chunks: Uint8Array[] = []
+  let received = 0
+  for await (const chunk of c.req.raw.body?.values({ preventCancel: true }) ?? []) {
+    received += chunk.length
+    if (received > limit) throw refusal(413, tooLarge)
+    chunks.push(chunk)
+  }
+  return Buffer.concat(chunks)
+}
+
 export async function readBody<T extends z.ZodType>(c: Context, contract: T): Promise<z.output<T>> {
-  // A chunked body states no length; the server's own cap bounds what is read of one.
-  const length = Number(c.req.header('content-length') ?? (await c.req.arrayBuffer()).byteLength)
-  if (length > LIMITS.jsonBytes) throw refusal(413, 'body_too_large')
-  const body = await c.req.json().catch(() => {
+  const body = await new Response(await readBytes(c, LIMITS.jsonBytes)).json().catch(() => {
     throw refusal(400, 'invalid_json')
   })
   return checked(contract, body)

@@ -2,7 +2,7 @@ import { uploadQuery } from '@nearby/domain/contracts/image'
 import { LIMITS } from '@nearby/domain/limits'
 import type { ImageSize } from '@nearby/domain/vocabulary'
 import { type Context, Hono } from 'hono'
-import { readId, readQuery } from '../http/input'
+import { readBytes, readId, readQuery } from '../http/input'
 import { countAttempt } from '../http/rate-limit'
 import { refusal } from '../http/refusal'
 import { createImageReader } from '../images/image-cache'
@@ -32,11 +32,9 @@ export function imagesRouter(services: Services) {
     .post('/', membersOnly(services), async (c) => {
       const { kind } = readQuery(c, uploadQuery)
       const ownerId = c.var.member.id
-      if (Number(c.req.header('content-length')) > LIMITS.imageBytes)
-        throw refusal(413, 'image_too_large')
       if (!(await countAttempt(services, `upload ${ownerId}`, LIMITS.uploadsPerMinute)))
         throw refusal(429, 'rate')
-      const bytes = new Uint8Array(await c.req.arrayBuffer())
+      const bytes = await readBytes(c, LIMITS.imageBytes, 'image_too_large')
       return c.json(await storeImage(services, { bytes, kind, ownerId }), 201)
     })
 }

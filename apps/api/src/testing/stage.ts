@@ -7,6 +7,7 @@ import { storeImage } from '../images/store-image'
 import { createLog } from '../log'
 import { startServer } from '../server'
 import { readSettings } from '../settings'
+import { callerOf } from './over-http'
 import { drawPicture, type PictureSeed } from './pictures'
 import { emptyTables, openTestDatabase } from './test-database'
 
@@ -28,7 +29,6 @@ export type EventSeed = Partial<Omit<typeof events.$inferInsert, 'startAt' | 'en
   startAt?: Instant
   endAt?: Instant
 }
-type CallOptions = { token?: string; body?: unknown; headers?: Record<string, string> }
 
 export async function openStage(variables: Record<string, string> = {}) {
   const database = await openTestDatabase()
@@ -38,25 +38,7 @@ export async function openStage(variables: Record<string, string> = {}) {
   const settings = readSettings({ PORT: '0', ...variables })
   const server = await startServer({ database, settings, now, log: createLog('error') })
 
-  async function call(method: string, path: string, { token, body, headers }: CallOptions = {}) {
-    const response = await fetch(server.url + path, {
-      method,
-      redirect: 'manual',
-      body: body === undefined ? undefined : JSON.stringify(body),
-      headers: {
-        'content-type': 'application/json',
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...headers,
-      },
-    })
-    const text = await response.text()
-    const isJson = text && response.headers.get('content-type')?.includes('json')
-    return {
-      status: response.status,
-      headers: response.headers,
-      body: isJson ? JSON.parse(text) : text,
-    }
-  }
+  const call = callerOf(server.url)
 
   async function addBusiness(seed: BusinessSeed = {}) {
     const id = seed.id ?? crypto.randomUUID()

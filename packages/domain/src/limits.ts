@@ -21,5 +21,7 @@ export const LIMITS = {
   messagesPerMinute: 10,
   failedSignInsPerMinute: 10,
   registrationsPerMinute: 30,
+  resetRequestsPerMinute: 10,
+  favourites: 500,
   pageSize: 50,
 } as const

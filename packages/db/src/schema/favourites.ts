@@ -1,6 +1,5 @@
-import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core'
+import { pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core'
 import { ownedByUser } from './accounts'
-import { events } from './catalogue'
 import { instant } from './columns'
 
 // A reminder's id is not stored here: reminders live on each device, under the event's id.
@@ -8,10 +7,9 @@ export const favourites = pgTable(
   'favourites',
   {
     userId: ownedByUser(),
-    eventId: uuid()
-      .notNull()
-      .references(() => events.id, { onDelete: 'cascade' }),
+    /** No foreign key: the row outlives a deleted event, so that its member is told. */
+    eventId: uuid().notNull(),
     savedAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.eventId] }), index().on(table.eventId)],
+  (table) => [primaryKey({ columns: [table.userId, table.eventId] })],
 )

@@ -1,10 +1,5 @@
-import { existsSync } from 'node:fs'
-import { delimiter, join } from 'node:path'
 import { defineConfig } from '@playwright/test'
-
-const onPath = ['chromium', 'chromium-browser', 'google-chrome']
-  .flatMap((name) => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name)))
-  .find(existsSync)
+import { findBrowser } from './scripts/find-browser.js'
 
 export default defineConfig({
   testDir: 'e2e',
@@ -25,8 +20,8 @@ export default defineConfig({
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: {
-      // Without either, Playwright uses its own download.
-      executablePath: process.env.CHROME_PATH || onPath,
+      // Without one, Playwright uses its own download.
+      executablePath: findBrowser(),
       args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
     },
   },

@@ -1,13 +1,18 @@
 #!/usr/bin/env node
 // Starts the `nearby` command under the Bun that npm installed beside it.
 import { spawn } from 'node:child_process'
+import { existsSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { fileURLToPath } from 'node:url'
 
 const bun = createRequire(import.meta.url).resolve('bun/bin/bun.exe')
-const main = fileURLToPath(new URL('../apps/api/src/main.ts', import.meta.url))
+// A checkout runs its sources. The package holds only the bundle.
+const sources = new URL('../apps/api/src/main.ts', import.meta.url)
+const main = existsSync(sources) ? sources : new URL('../dist/server/main.js', import.meta.url)
 
-const child = spawn(bun, [main, ...process.argv.slice(2)], { stdio: 'inherit' })
+// Without the flag, a killed wrapper would leave the server holding its port and data folder.
+const args = ['--no-orphans', fileURLToPath(main), ...process.argv.slice(2)]
+const child = spawn(bun, args, { stdio: 'inherit' })
 for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM']))
   process.on(signal, () => child.kill(signal))
 child.on('exit', (status) => process.exit(status ?? 1))

@@ -2,7 +2,13 @@ import { join } from 'node:path'
 import { serveStatic } from '@hono/bun'
 import { Hono } from 'hono'
 
-export const WEB_APP_FOLDER = join(import.meta.dir, '../../../app/dist')
+/** Defined by scripts/bundle.ts. */
+declare const BUNDLED_WEB_APP: string | undefined
+
+export const WEB_APP_FOLDER = join(
+  import.meta.dir,
+  typeof BUNDLED_WEB_APP === 'string' ? BUNDLED_WEB_APP : '../../../app/dist',
+)
 
 // The build puts a hash of each file's content in its name, under these folders.
 const HASHED = /^\/(_expo\/static|assets)\//

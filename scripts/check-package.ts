@@ -1,0 +1,37 @@
+// Installs the package outside the checkout and runs it: from `npm pack`, or from the given git URL.
+import { strict as assert } from 'node:assert'
+import { join } from 'node:path'
+import { $ } from 'bun'
+import { scratchStorage, startNearby } from '../apps/api/src/testing/processes'
+import { name, version } from '../package.json'
+
+await using storage = await scratchStorage()
+const { folder, variables } = storage
+
+const gitUrl = process.argv[2]
+if (!gitUrl) await $`npm pack --loglevel=error --pack-destination ${folder}`
+await Bun.write(join(folder, 'package.json'), '{}')
+await $`npm install --no-audit --no-fund ${gitUrl ?? `./${name}-${version}.tgz`}`.cwd(folder)
+
+const command = [join(folder, 'node_modules/.bin/nearby')]
+for (const args of [['serve'], ['demo', '--memory']]) {
+  await using server = await startNearby(variables, { command, args })
+  const get = async (path: string, accept = '*/*') => {
+    const response = await fetch(server.url + path, { headers: { accept } })
+    assert.equal(response.status, 200, `GET ${path}`)
+    return response
+  }
+  const page = await (await get('/', 'text/html')).text()
+  const script = page.match(/<script[^>]* src="([^"]+)"/)?.[1]
+  assert(script, 'The page names no script')
+  await get(script)
+
+  const tomorrow = new Date(Date.now() + 86_400_000).toISOString().slice(0, 10)
+  const list = await get(`/events?day=${tomorrow}&category=nightlife&province=MI`)
+  const { events } = (await list.json()) as { events: unknown[] }
+  assert.equal(events.length > 0, args[0] === 'demo', 'Only the demo has events')
+  assert.equal(await server.stop(), 0)
+  console.log(
+    `The installed "nearby ${args.join(' ')}" serves the app and ${events.length} events.`,
+  )
+}

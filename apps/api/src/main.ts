@@ -1,6 +1,7 @@
 import { OperatorError, storageFaultOf } from '@nearby/db'
 import { Command } from 'commander'
 import { assignCommand } from './commands/assign'
+import { demoCommand } from './commands/demo'
 import { importCommand } from './commands/import'
 import { serveCommand } from './commands/serve'
 import { SETTINGS_HELP } from './settings'
@@ -13,6 +14,7 @@ const STORAGE_FAULTS = {
 const program = new Command('nearby')
   .description('Nearby Events Finder: the server, its web app and the tasks of its operator.')
   .addHelpText('after', SETTINGS_HELP)
+  .addCommand(demoCommand)
   .addCommand(serveCommand)
   .addCommand(importCommand)
   .addCommand(assignCommand)

@@ -11,11 +11,12 @@ import type { Settings } from '../settings'
 
 const DAY_S = 24 * 60 * 60
 
-async function storedSecret(db: Db): Promise<string> {
-  const fresh = randomBytes(32).toString('base64url')
+/** A random secret, made the first time that its name is asked for. */
+export async function storedSecret(db: Db, name: string, bytes: number): Promise<string> {
+  const fresh = randomBytes(bytes).toString('base64url')
   const [row] = await db
     .insert(secrets)
-    .values({ name: 'auth', value: fresh })
+    .values({ name, value: fresh })
     .onConflictDoUpdate({ target: secrets.name, set: { value: sql`${secrets.value}` } })
     .returning()
   return row?.value ?? fresh
@@ -23,7 +24,7 @@ async function storedSecret(db: Db): Promise<string> {
 
 export async function createAuth(db: Db, settings: Settings) {
   return betterAuth({
-    secret: settings.AUTH_SECRET ?? (await storedSecret(db)),
+    secret: settings.AUTH_SECRET ?? (await storedSecret(db, 'auth', 32)),
     baseURL: settings.PUBLIC_URL ?? 'http://localhost',
     database: drizzleAdapter(db, {
       provider: 'pg',

@@ -1,7 +1,7 @@
 import { expect, test } from 'bun:test'
 import fc from 'fast-check'
 import { dayOf, timeOf } from './day'
-import { readMoment, writeDay } from './typed-time'
+import { readMoment } from './typed-time'
 
 test.each([
   '2027-01-09 19:30',
@@ -9,6 +9,7 @@ test.each([
   '09/01/2027 19.30',
   '9/1/27, 19.30.00',
   '09.01.2027 1930',
+  '2027-01-09 19,30',
   '2027/01/09 7:30 PM',
   '2027-01-09T18:30:00.000Z',
   '2027-01-09T13:30-05:00',
@@ -33,7 +34,7 @@ test.each([
 
 test('what a form shows of a moment reads back as the same day and time', () => {
   const dates = fc.date({ min: new Date('2026'), max: new Date('2030'), noInvalidDate: true })
-  const shown = (moment) => `${writeDay(dayOf(moment))} ${timeOf(moment)}`
+  const shown = (moment) => `${dayOf(moment)} ${timeOf(moment)}`
   const property = fc.property(dates, (moment) => {
     expect(shown(readMoment(shown(moment)))).toBe(shown(moment))
     expect(readMoment(moment.toISOString())).toEqual(moment)

@@ -3,7 +3,7 @@ import { type Day, italianInstant, shiftDay } from './day'
 
 const YEAR_FIRST = /^(?<year>\d{4})[-/.](?<month>\d\d?)[-/.](?<date>\d\d?)$/
 const DAY_FIRST = /^(?<date>\d\d?)[-/.](?<month>\d\d?)[-/.](?<year>\d{4}|\d\d)$/
-const CLOCK = /^(\d\d?)(?:[:.]?(\d\d)(?:[:.](\d\d)(\.\d+)?)?)?\s*([ap]m)?$/i
+const CLOCK = /^(\d\d?)(?:[:.,]?(\d\d)(?:[:.](\d\d)(\.\d+)?)?)?\s*([ap]m)?$/i
 const MOMENT = /^([\d/.-]{6,10})(?:T|,?\s+)(.{1,20}?)\s*(Z|UTC|[+-]\d\d(?::?\d\d)?)?$/i
 
 const twoDigits = (number: string | number) => String(number).padStart(2, '0')
@@ -17,9 +17,6 @@ export function readDay(text: string): Day | null {
   const exists = !Number.isNaN(Date.parse(day)) && shiftDay(day, 0) === day
   return exists && day >= '2000' && day < '2200' ? day : null
 }
-
-/** A day as it is written in Italy: `09/01/2027`. */
-export const writeDay = (day: Day): string => day.split('-').reverse().join('/')
 
 function readClockParts(text: string): { time: string; extraMs: number } | null {
   const [, typedHour, minute = '00', second = '0', fraction = '', half] =

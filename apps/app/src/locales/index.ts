@@ -2,6 +2,7 @@ import { getLocales } from 'expo-localization'
 import i18next from 'i18next'
 import { initReactI18next } from 'react-i18next'
 import { account } from './account'
+import { business } from './business'
 import { card } from './card'
 import { common } from './common'
 import { errors } from './errors'
@@ -11,6 +12,7 @@ export type Language = 'en' | 'it'
 
 const translation = (language: Language) => ({
   account: account[language],
+  business: business[language],
   card: card[language],
   common: common[language],
   errors: errors[language],

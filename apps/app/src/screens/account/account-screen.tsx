@@ -1,4 +1,5 @@
 import type { Member } from '@nearby/domain/contracts/account'
+import { router } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -28,6 +29,12 @@ function MemberRows({ member }: { member: Member }) {
       <LeadTime chosen={member.reminderLeadMin} />
       <View>
         {/* The member's other screens, one row each. */}
+        <Row
+          icon="calendar-star"
+          title={t('business.title')}
+          detail={t('business.rowDetail')}
+          onPress={() => router.push('/business')}
+        />
 
         <LegalRows />
       </View>

@@ -47,23 +47,22 @@ export const daysBetween = (from: Day, to: Day): number =>
 export const daysFrom = (first: Day, count: number): Day[] =>
   Array.from({ length: count }, (_, index) => shiftDay(first, index))
 
-// With the offset of the day before, then of the day after: they differ only at a clock change.
-function readingsOf(day: Day, time: string): [number, number] {
-  const asUtc = Date.parse(`${day}T${time}Z`)
-  return [asUtc - italianOffsetMs(asUtc - DAY_MS), asUtc - italianOffsetMs(asUtc + DAY_MS)]
-}
-
 /**
  * The moment when Italian clocks show `time` (`19:30`) on `day`: null for a time that the spring
  * change skips, and the first of the two for one that the autumn change repeats.
  */
 export function italianInstant(day: Day, time: string): Date | null {
-  if (Number.isNaN(Date.parse(`${day}T${time}Z`))) return null
-  const found = readingsOf(day, time).find((ms) => wallClock(ms).startsWith(`${day}T${time}`))
+  const asUtc = Date.parse(`${day}T${time}Z`)
+  if (Number.isNaN(asUtc)) return null
+  // With the offset of the day before, then of the day after: they differ only at a clock change.
+  const readings = [-DAY_MS, DAY_MS].map((aside) => asUtc - italianOffsetMs(asUtc + aside))
+  const found = readings.find((ms) => wallClock(ms).startsWith(`${day}T${time}`))
   return found === undefined ? null : new Date(found)
 }
 
-export const startOfItalianDay = (day: Day): Date => new Date(readingsOf(day, '00:00')[0])
+/** Clocks change at 01:00 UTC, so the offset at midnight UTC is also that of Italy's midnight. */
+export const startOfItalianDay = (day: Day): Date =>
+  new Date(Date.parse(day) - italianOffsetMs(day))
 
 /** The day from its first moment up to, but not including, the first of the next. */
 export const dayBounds = (day: Day): { from: Date; to: Date } => ({

@@ -6,8 +6,9 @@
     <meta name="referrer" content="no-referrer" />
     <title>Nearby</title>
     <style>
-      html, body, #root { height: 100%; margin: 0; }
-      body { overflow: hidden; overscroll-behavior: none; -webkit-font-smoothing: antialiased; }
+      html, body, #root { height: 100%; margin: 0;
+        overscroll-behavior: none; }
+      body { overflow: hidden; -webkit-font-smoothing: antialiased; }
       #root { display: flex; }
       #root * { scrollbar-width: thin; -webkit-tap-highlight-color: transparent; }
       :focus-visible { outline: 2px solid var(--highlight); outline-offset: -2px; }

@@ -8,34 +8,62 @@ import { queryClient } from './query-client'
 /** Raise the number when a stored answer changes shape. Older entries are then dropped. */
 const PREFIX = 'query:1:'
 
+/**
+ * A device gives the app about 5 MB. Once queries of one kind hold this many characters no more of
+ * them are stored, so that a crowded week leaves room for the favourites and the session.
+ */
+const ROOM_PER_KIND = 1_500_000
+const AFTER_PAINT_MS = 100
+
 /** Spread it into a query's options to store that query. */
 export const STORED = { meta: { stored: true }, gcTime: 14 * DAY_MS } as const
 
 type Entry = { queryKey: QueryKey; data: unknown; updatedAt: number }
 
+/** What each stored query takes and how new it is, by its hash. */
+const saved = new Map<string, { kind: unknown; length: number; updatedAt: number }>()
+
 function store({ queryKey, queryHash, state }: Query) {
+  if (state.data === undefined || saved.get(queryHash)?.updatedAt === state.dataUpdatedAt) return
+  const [kind] = queryKey
+  let taken = 0
+  for (const [hash, other] of saved)
+    if (other.kind === kind && hash !== queryHash) taken += other.length
+  if (taken >= ROOM_PER_KIND) return
   const entry: Entry = { queryKey, data: state.data, updatedAt: state.dataUpdatedAt }
+  const text = JSON.stringify(entry)
+  saved.set(queryHash, { kind, length: text.length, updatedAt: entry.updatedAt })
   // With storage full the app still works; only the offline copy is not renewed.
-  AsyncStorage.setItem(PREFIX + queryHash, JSON.stringify(entry)).catch(() => {})
+  AsyncStorage.setItem(PREFIX + queryHash, text).catch(() => saved.delete(queryHash))
 }
 
 async function restore(key: string) {
   const text = key.startsWith(PREFIX) ? await AsyncStorage.getItem(key) : null
   if (text === null) return AsyncStorage.removeItem(key)
   const { queryKey, data, updatedAt }: Entry = JSON.parse(text)
-  queryClient
-    .getQueryCache()
-    .build(queryClient, { ...queryClient.defaultQueryOptions({ queryKey }), ...STORED })
+  const options = { ...queryClient.defaultQueryOptions({ queryKey }), ...STORED }
+  queryClient.getQueryCache().build(queryClient, options)
   queryClient.setQueryData(queryKey, data, { updatedAt })
+  saved.set(options.queryHash, { kind: queryKey[0], length: text.length, updatedAt })
 }
 
 export async function restoreQueries(): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('query:'))
   await Promise.allSettled(keys.map(restore))
-  queryClient.getQueryCache().subscribe((event) => {
-    const { query } = event
-    if (!query.meta?.stored) return
-    if (event.type === 'removed') void AsyncStorage.removeItem(PREFIX + query.queryHash)
-    else if (event.type === 'updated' && event.action.type === 'success') store(query)
+  const cache = queryClient.getQueryCache()
+  let due = false
+  const storeAll = () => {
+    due = false
+    for (const query of cache.getAll()) if (query.meta?.stored) store(query)
+  }
+  cache.subscribe((event) => {
+    const { meta, queryHash } = event.query
+    if (!meta?.stored) return
+    if (event.type === 'removed') {
+      saved.delete(queryHash)
+      void AsyncStorage.removeItem(PREFIX + queryHash)
+    } else if (event.type !== 'updated' || event.action.type !== 'success') return
+    if (!due) setTimeout(storeAll, AFTER_PAINT_MS)
+    due = true
   })
 }

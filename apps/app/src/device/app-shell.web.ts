@@ -16,9 +16,15 @@ export function loadLaterCode(): Promise<void> {
   return laterCode
 }
 
-/** Browsers offer service workers only over HTTPS and on localhost. */
-export const keepShellOffline = (): void =>
-  void navigator.serviceWorker?.register('/service-worker.js').catch(() => {})
+/** Leaves a slow link to the first cards and their posters. */
+const AFTER_FIRST_CARDS_MS = 2000
+
+/** Stores the app's files, which also makes every later screen open without a download. */
+export function keepShellOffline(): void {
+  // Browsers offer service workers only over HTTPS and on localhost.
+  const register = () => navigator.serviceWorker?.register('/service-worker.js').catch(() => {})
+  setTimeout(register, AFTER_FIRST_CARDS_MS)
+}
 
 /** A new release removes the old one's files, so only a reload is sure to help. */
 export const recoverScreen = (_renderAgain: () => void): void => window.location.reload()

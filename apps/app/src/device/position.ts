@@ -24,12 +24,7 @@ export const usePosition = create<{ access: LocationAccess; fix: Fix | null }>((
 
 const COARSE_METRES = 500
 const RELOCATE_EVERY_MS = 2 * MINUTE_MS
-// `maximumAge` is for browsers, where expo-location otherwise accepts a position of any age.
-const FIX_OPTIONS = {
-  accuracy: Accuracy.Balanced,
-  mayShowUserSettingsDialog: false,
-  maximumAge: 10_000,
-}
+const RECENT_MS = 10 * MINUTE_MS
 
 /** A page cannot open the browser's settings. */
 export const CAN_OPEN_SETTINGS = Platform.OS !== 'web'
@@ -46,10 +41,17 @@ function accept(location: LocationObject | null) {
 }
 
 async function locate() {
+  // A first fix may be a recent one, since that comes at once.
+  const maxAge = usePosition.getState().fix ? 0 : RECENT_MS
+  // `maximumAge` is for browsers, where expo-location otherwise accepts a position of any age.
+  const options = {
+    accuracy: Accuracy.Balanced,
+    mayShowUserSettingsDialog: false,
+    maximumAge: maxAge,
+  }
   try {
-    if (!usePosition.getState().fix)
-      accept(await getLastKnownPositionAsync({ maxAge: 10 * MINUTE_MS }))
-    accept(await getCurrentPositionAsync(FIX_OPTIONS))
+    if (maxAge > 0) accept(await getLastKnownPositionAsync({ maxAge }))
+    accept(await getCurrentPositionAsync(options))
   } catch {
     usePosition.setState(({ access, fix }) =>
       fix || access !== 'granted' ? {} : { access: 'unavailable' },

@@ -68,7 +68,7 @@ export const common = strings(
       hours: 'Aggiornato {{count}} h fa',
       days: 'Aggiornato {{count}} giorni fa',
     },
-    category: { label: 'Categoria', nightlife: 'Serate', festival: 'Sagre e feste' },
+    category: { label: 'Categoria', nightlife: 'Serate', festival: 'Sagre' },
     venueType: {
       club: 'Discoteca',
       bar: 'Bar',

@@ -1,6 +1,6 @@
-import { getLocales } from 'expo-localization'
 import i18next from 'i18next'
 import { initReactI18next } from 'react-i18next'
+import { spokenLanguages } from '@/device/languages'
 import { account } from './account'
 import { business } from './business'
 import { card } from './card'
@@ -25,10 +25,9 @@ declare module 'i18next' {
   }
 }
 
-const spoken = getLocales().map(({ languageCode }) => languageCode)
-
 /** The first of the device's languages that the app speaks. */
-export const LANGUAGE: Language = spoken.find((code) => code === 'en' || code === 'it') ?? 'en'
+export const LANGUAGE: Language =
+  spokenLanguages().find((code) => code === 'en' || code === 'it') ?? 'en'
 
 export function startTranslations(): void {
   void i18next.use(initReactI18next).init({

@@ -2,7 +2,7 @@ import { RADIUS, SPACE, TOUCH } from '@/styles/metrics'
 import { themedStyles } from '@/styles/theme'
 
 const LARGE_POSTER_HEIGHT = 184
-const ROW_POSTER = { width: 90, height: 120 }
+const ROW_POSTER = { width: '25%', maxWidth: 96, minHeight: 120 } as const
 
 /** Shared with the skeleton, which has a card's exact outline. */
 export const useCardStyles = themedStyles(({ card, rule, live }) => ({
@@ -16,7 +16,7 @@ export const useCardStyles = themedStyles(({ card, rule, live }) => ({
   large: { borderRadius: RADIUS },
   row: { flexDirection: 'row', borderRadius: RADIUS },
   largePoster: { height: LARGE_POSTER_HEIGHT },
-  rowPoster: { width: ROW_POSTER.width, minHeight: ROW_POSTER.height },
+  rowPoster: ROW_POSTER,
   texts: { flexGrow: 1, flexShrink: 1, paddingVertical: 10, paddingHorizontal: SPACE.m, gap: 2 },
   clearOfHeart: { paddingRight: TOUCH - SPACE.l },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },

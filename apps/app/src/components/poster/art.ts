@@ -29,7 +29,7 @@ const pick = <T>(dice: Dice, items: readonly [T, ...T[]]): T =>
 
 const LONGEST_WORD = 12
 const FILLER =
-  /^(?:de[gl]l?[aeio]?|all[aeo]?|[dn][ae]ll[aeo]?|sull[aeo]|sotto|sant[aio]?|edizione|annuale|with)$/i
+  /^(?:de[gl]l?[aeio]?|all[aeo]?|[dn][ae]ll[aeo]?|sull[aeo]|sotto|quest[aeio]|sant[aio]?|edizione|annuale|with)$/i
 const COMMONPLACE = /^(?:fest[ae]|festival|sagra|fiera|serata|notte|night|party|gruppo|grande?)$/i
 
 /** The word that tells this event from others: `PIADINA` for `Sagra della Piadina`. */

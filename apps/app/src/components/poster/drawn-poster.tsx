@@ -10,29 +10,35 @@ const WIDTH = SCENE.right - SCENE.left
 const CAPITAL_WIDTH = 0.7
 
 type DrawnPosterProps = ArtSubject & {
-  /** The frame's width over its height, which is how much of the scene it shows. */
+  /** The width over height that is sure to show. A wider frame shows more scene, a taller more sky. */
   shape: number
 }
 
 export const DrawnPoster = memo(function DrawnPoster({ shape, ...subject }: DrawnPosterProps) {
   const sky = useId()
   const { inks, layers, word } = composeArt(subject)
-  const room = 0.86 * shape * SCENE.height
-  const fontSize = Math.min(shape > 1 ? 17 : 14, room / (word.length * CAPITAL_WIDTH))
+  const shown = shape * SCENE.height
+  const fontSize = Math.min(shape > 1 ? 17 : 14, (0.86 * shown) / (word.length * CAPITAL_WIDTH))
   return (
     <Svg
       aria-hidden
       width="100%"
       height="100%"
-      viewBox={`${SCENE.left} 0 ${WIDTH} ${SCENE.height}`}
-      preserveAspectRatio="xMidYMid slice"
+      viewBox={`${-shown / 2} 0 ${shown} ${SCENE.height}`}
+      preserveAspectRatio="xMidYMax meet"
       style={StyleSheet.absoluteFill}
     >
-      <LinearGradient id={sky} x1="0" y1="0" x2="0" y2="0.75">
+      <LinearGradient id={sky} gradientUnits="userSpaceOnUse" x1={0} y1={0} x2={0} y2={90}>
         <Stop offset="0" stopColor={inks.top} />
         <Stop offset="1" stopColor={inks.bottom} />
       </LinearGradient>
-      <Rect x={SCENE.left} width={WIDTH} height={SCENE.height} fill={`url(#${sky})`} />
+      <Rect
+        x={SCENE.left}
+        y={SCENE.top}
+        width={WIDTH}
+        height={SCENE.height - SCENE.top}
+        fill={`url(#${sky})`}
+      />
       {layers.map(({ ink, d, stroke, opacity }, depth) => (
         <Path
           // biome-ignore lint/suspicious/noArrayIndexKey: a layer is its depth, and a reused card keeps its paths

@@ -9,6 +9,7 @@ import {
   type Motif,
   polygon,
   rays,
+  SCENE,
   stars,
   times,
   wave,
@@ -122,7 +123,11 @@ const fireworks: Motif = (dice) => {
     rays(x, y, r * 0.25, r * 0.6, 8) + rays(x, y, r * 0.75, r, 16)
   return [
     { ink: 'glow', stroke: 1.6, d: across(96, (x) => burst(x + dice(-6, 6), dice(24, 32), 19)) },
-    { ink: 'pale', stroke: 1.2, d: across(68, (x) => burst(x + 34, dice(14, 48), dice(8, 12))) },
+    {
+      ink: 'pale',
+      stroke: 1.2,
+      d: across(96, (x) => burst(x + 35, dice(10, 22), 9) + burst(x + 61, dice(38, 50), 11)),
+    },
     ...village(dice),
   ]
 }
@@ -210,14 +215,14 @@ const fish: Motif = (dice) => [
 ]
 
 const stalls: Motif = (dice) => {
-  const stripe = (x: number) => `M${x - 8} 0h16v26a8 8 0 0 1-16 0z`
+  const stripe = (x: number) => `M${x - 8} ${SCENE.top}h16V26a8 8 0 0 1-16 0z`
   const heap = (x: number) =>
-    circle(x - 8, 68, 4.4) +
-    circle(x, 68, 4.4) +
-    circle(x + 8, 68, 4.4) +
-    circle(x - 4, 61, 4.4) +
-    circle(x + 4, 61, 4.4) +
-    circle(x, 54, 4.4)
+    circle(x - 8, 68, 3.6) +
+    circle(x, 68, 3.6) +
+    circle(x + 8, 68, 3.6) +
+    circle(x - 4, 61, 3.6) +
+    circle(x + 4, 61, 3.6) +
+    circle(x, 54, 3.6)
   const turn = Math.floor(dice(0, 2))
   return [
     { ink: 'accent', d: across(32, (x) => stripe(x + 16)) },
@@ -292,7 +297,7 @@ const lanterns: Motif = (dice) => {
       ink: 'deep',
       stroke: 0.8,
       opacity: 0.6,
-      d: lamps.map(({ x, y }) => `M${x} 0V${y - 11}q-10 11 0 22q10-11 0-22`).join(''),
+      d: lamps.map(({ x, y }) => `M${x} ${SCENE.top}V${y - 11}q-10 11 0 22q10-11 0-22`).join(''),
     },
     ground(dice),
   ]

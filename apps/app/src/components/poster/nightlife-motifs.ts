@@ -8,6 +8,7 @@ import {
   type Motif,
   polygon,
   rays,
+  SCENE,
   stars,
   times,
 } from './shapes'
@@ -57,7 +58,7 @@ const sunset: Motif = (dice) => [
 const mirrorBall: Motif = (dice) => [
   { ink: 'accent', stroke: 5, opacity: 0.22, d: rays(0, 40, 30, 220, 18) },
   stars(dice, 70),
-  { ink: 'glow', d: circle(0, 40, 24) + box(-0.6, 0, 1.2, 17) },
+  { ink: 'glow', d: circle(0, 40, 24) + box(-0.6, SCENE.top, 1.2, 17 - SCENE.top) },
   {
     ink: 'top',
     stroke: 0.9,

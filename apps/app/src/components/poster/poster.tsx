@@ -9,7 +9,7 @@ import type { ArtSubject } from './art'
 import { DrawnPoster } from './drawn-poster'
 
 /** The least width over height that each size's frame has. */
-const SHAPES: Record<ImageSize, number> = { row: 0.7, card: 1.5, full: 1.1 }
+const SHAPES: Record<ImageSize, number> = { row: 0.72, card: 1.5, full: 1.1 }
 
 type PosterProps = {
   event: ArtSubject & Pick<EventSummary, 'posterUrl' | 'posterColor'>

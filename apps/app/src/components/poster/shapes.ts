@@ -1,8 +1,8 @@
 // SVG path pieces. A scene is 400 wide and 120 tall, with x = 0 in the middle: a row shows
-// only about -45 to 45, and the large card about -125 to 125.
+// only about -45 to 45, and the large card about -125 to 125. The sky goes on above y = 0.
 import type { ArtInks } from '@/styles/art-inks'
 
-export const SCENE = { left: -200, right: 200, height: 120 }
+export const SCENE = { left: -200, right: 200, top: -600, height: 120 }
 
 /** One path. With `stroke` it is a line of that width; without, a fill. */
 export type Layer = { ink: keyof ArtInks; d: string; stroke?: number; opacity?: number }

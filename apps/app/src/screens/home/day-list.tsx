@@ -3,16 +3,15 @@ import type { Reached } from '@nearby/domain/reach'
 import { useScrollToTop } from 'expo-router'
 import { t } from 'i18next'
 import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react'
-import { FlatList, StyleSheet, View } from 'react-native'
-import { EventCard } from '@/components/event-card/event-card'
+import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native'
 import { refreshDayLists } from '@/data/day-lists'
 import { useNow } from '@/device/clock'
 import { refreshPosition } from '@/device/position'
 import { PullToReload } from '@/device/pull-to-reload'
 import { GUTTER, SPACE } from '@/styles/metrics'
 import { usePalette } from '@/styles/theme'
+import { DayListRow } from './day-list-row'
 import { type DayRow, layOutDay } from './day-rows'
-import { EndedLine, FoldedLine } from './quiet-lines'
 
 type DayListProps = {
   /** Changes with the day, the category or the place. Each such list opens at its top. */
@@ -24,6 +23,9 @@ type DayListProps = {
   footer: ReactElement
   onEndReached?(): void
 }
+
+/** As many as a phone shows at the top of a list. */
+const ROWS_IN_SIGHT = 4
 
 // By position, so that a switch of day refills the cards on screen instead of mounting new ones.
 const keyOf = (_: DayRow, position: number) => String(position)
@@ -51,25 +53,18 @@ export function DayList({
   // biome-ignore lint/correctness/useExhaustiveDependencies: a new list is the reason to scroll
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listId])
 
+  const unfold = useCallback(() => setUnfoldedList(listId), [listId])
   const renderRow = useCallback(
-    ({ item: row }: { item: DayRow }) => (
-      <View style={styles.row}>
-        {row.kind === 'folded' ? (
-          <FoldedLine count={row.count} onPress={() => setUnfoldedList(listId)} />
-        ) : row.kind === 'ended' ? (
-          <EndedLine item={row.item} coarse={coarse} />
-        ) : (
-          <EventCard
-            event={row.item.event}
-            km={row.item.km}
-            coarse={coarse}
-            listDay={day}
-            large={row.kind === 'large'}
-          />
-        )}
-      </View>
+    ({ item, index }: ListRenderItemInfo<DayRow>) => (
+      <DayListRow
+        row={item}
+        day={day}
+        coarse={coarse}
+        belowTheFold={index >= ROWS_IN_SIGHT}
+        onUnfold={unfold}
+      />
     ),
-    [listId, day, coarse],
+    [day, coarse, unfold],
   )
 
   async function refresh() {
@@ -85,7 +80,7 @@ export function DayList({
       data={rows}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      initialNumToRender={5}
+      initialNumToRender={ROWS_IN_SIGHT}
       maxToRenderPerBatch={2}
       windowSize={3}
       contentContainerStyle={styles.content}
@@ -108,5 +103,4 @@ export function DayList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: SPACE.m },
-  row: { paddingBottom: SPACE.m },
 })

@@ -1,10 +1,10 @@
 import type { Day } from '@nearby/domain/day'
 import { t } from 'i18next'
-import { memo, useEffect, useState } from 'react'
-import { Animated, Easing, Platform, View } from 'react-native'
+import { memo } from 'react'
+import { View } from 'react-native'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
-import { prefersReducedMotion } from '@/device/reduced-motion'
+import { Gliding } from '@/device/motion'
 import { dateText, dayOfMonth, weekdayName } from '@/locales/formats'
 import { RADIUS } from '@/styles/metrics'
 import { themedStyles } from '@/styles/theme'
@@ -74,23 +74,12 @@ export function DayStrip({
   onChoose(day: Day): void
 }) {
   const styles = useStyles()
-  const [position] = useState(() => new Animated.Value(index))
-  useEffect(() => {
-    const duration = prefersReducedMotion() ? 0 : SLIDE_MS
-    Animated.timing(position, {
-      toValue: index,
-      duration,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    }).start()
-  }, [position, index])
-  const [translateX] = useState(() =>
-    position.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] }),
-  )
-
   return (
     <View>
-      <Animated.View style={[styles.marker, { transform: [{ translateX }] }]} />
+      <Gliding
+        ms={SLIDE_MS}
+        style={[styles.marker, { transform: [{ translateX: `${100 * index}%` }] }]}
+      />
       <View role="tablist" aria-label={t('home.days')} style={styles.strip}>
         {week.map(({ day, count }, at) => (
           <DayCell

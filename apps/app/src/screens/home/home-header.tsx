@@ -3,7 +3,7 @@ import type { Viewpoint } from '@nearby/domain/reach'
 import { router } from 'expo-router'
 import { t } from 'i18next'
 import { memo } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { provinceText } from '@/components/province-picker'
 import { IconButton } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
@@ -27,6 +27,7 @@ export const HomeHeader = memo(function HomeHeader({
   onPickPlace(): void
 }) {
   const styles = useStyles()
+  const roomy = useWindowDimensions().width >= 360
   const place = placeText(viewpoint)
   return (
     <View style={styles.header}>
@@ -40,7 +41,7 @@ export const HomeHeader = memo(function HomeHeader({
         style={styles.place}
         onPress={onPickPlace}
       >
-        <Icon name="map-marker-outline" size={15} tone="highlight" />
+        {roomy && <Icon name="map-marker-outline" size={15} tone="highlight" />}
         <Text compact variant="fact" tone="highlight" numberOfLines={1} style={styles.name}>
           {place}
         </Text>

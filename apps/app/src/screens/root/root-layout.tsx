@@ -2,7 +2,7 @@ import { SplashScreen, Stack, usePathname } from 'expo-router'
 import { useEffect, useState } from 'react'
 import { stayDarkUntilEventIsKnown } from '@/components/shown-theme'
 import { startUp } from '@/data/start-up'
-import { declareLanguage } from '@/device/app-shell'
+import { declareLanguage, keepShellOffline } from '@/device/app-shell'
 import { startClock } from '@/device/clock'
 import { keepPositionFresh } from '@/device/position'
 import { LANGUAGE, startTranslations } from '@/locales'
@@ -25,7 +25,9 @@ export function RootLayout() {
   useEffect(startClock, [])
   useEffect(keepPositionFresh, [])
   useEffect(() => {
-    if (ready) SplashScreen.hide()
+    if (!ready) return
+    SplashScreen.hide()
+    keepShellOffline()
   }, [ready])
 
   if (!ready) return null

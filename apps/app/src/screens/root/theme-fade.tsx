@@ -1,28 +1,19 @@
-import { useEffect, useState } from 'react'
-import { Animated, Platform, StyleSheet } from 'react-native'
-import { usePreferences } from '@/data/preferences'
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { useCategory } from '@/data/preferences'
+import { FadingAway } from '@/device/motion'
 import { prefersReducedMotion } from '@/device/reduced-motion'
 import { PALETTES } from '@/styles/palette'
 
-const FADE_MS = 180
-
-/** Softens a change of category. The veil is dark in both directions, so no frame of Nightlife is light. */
+/** Softens a change of category. The veil is dark both ways, so no frame of Nightlife is light. */
 export function ThemeFade() {
-  const [opacity] = useState(() => new Animated.Value(0))
-  useEffect(
-    () =>
-      usePreferences.subscribe(({ category }, before) => {
-        if (category === before.category || prefersReducedMotion()) return
-        opacity.setValue(0.7)
-        Animated.timing(opacity, {
-          toValue: 0,
-          duration: FADE_MS,
-          useNativeDriver: Platform.OS !== 'web',
-        }).start()
-      }),
-    [opacity],
+  const category = useCategory()
+  const [first, setFirst] = useState<typeof category | null>(category)
+  if (first !== null && first !== category) setFirst(null)
+  if (first === category || prefersReducedMotion()) return null
+  return (
+    <FadingAway key={category} ms={180} from={0.7} style={[StyleSheet.absoluteFill, styles.veil]} />
   )
-  return <Animated.View style={[StyleSheet.absoluteFill, styles.veil, { opacity }]} />
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { OperatorError, storageFaultOf } from '@nearby/db'
 import { Command } from 'commander'
 import { assignCommand } from './commands/assign'
+import { backupCommand, restoreCommand } from './commands/backup'
 import { demoCommand } from './commands/demo'
 import { importCommand } from './commands/import'
 import { serveCommand } from './commands/serve'
@@ -16,6 +17,8 @@ const program = new Command('nearby')
   .addHelpText('after', SETTINGS_HELP)
   .addCommand(demoCommand)
   .addCommand(serveCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
   .addCommand(importCommand)
   .addCommand(assignCommand)
 

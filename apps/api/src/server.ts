@@ -41,6 +41,8 @@ export async function startServer({
 }: ServerOptions): Promise<RunningServer> {
   const { db, signals } = database
   const services = { db, signals, settings, log, now, auth: await createAuth(db, settings) }
+  // A backup brings the secret that signed its sessions.
+  signals.on('restored', async () => Object.assign(services.auth, await createAuth(db, settings)))
   const server = listen(settings, createApp(services))
   const stopClearingImages = keepClearingImages(services)
   const stop = () => {

@@ -12,6 +12,8 @@ export type CatalogueChange = Box & { fromMs: number; toMs: number }
 
 /** Each topic's data, which must stay under 8,000 bytes as JSON. */
 export type Topics = {
+  /** A backup has replaced everything. */
+  restored: null
   catalogue: CatalogueChange
   imagesDeleted: null
   /** Without `sessionId`, every session of that user. */

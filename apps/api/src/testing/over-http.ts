@@ -43,3 +43,33 @@ export async function eventually<T>(check: () => T | Promise<T>): Promise<T> {
     }
   }
 }
+
+export const TINY_PNG = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==',
+  'base64',
+)
+
+/** Registers an organiser in Rimini on a server that runs on the real clock. */
+export async function openForBusiness(url: string) {
+  const call = callerOf(url)
+  const registration = registrationOf(`${crypto.randomUUID()}@example.com`)
+  const { token } = (await call('POST', '/auth/register', { body: registration })).body
+  const place = { address: 'Piazza Cavour 1', city: 'Rimini', province: 'RN' }
+  const body = { name: 'Club Molo', kind: 'club', ...place }
+  const businessId = (await call('POST', '/businesses', { token, body })).body.id
+  const day = new Date(Date.now() + 2 * 86_400_000).toISOString().slice(0, 10)
+  const night = {
+    category: 'nightlife',
+    venueType: 'club',
+    startAt: `${day}T19:00:00Z`,
+    endAt: `${day}T21:00:00Z`,
+  }
+  const event = { businessId, title: 'Notte al Molo', status: 'published', ...night, ...place }
+  return {
+    token: token as string,
+    /** The list that shows the organiser's events. */
+    dayList: `/events?day=${day}&category=nightlife&province=RN`,
+    publish: (fields = {}, at = url) =>
+      callerOf(at)('POST', '/events', { token, body: { ...event, ...fields } }),
+  }
+}

@@ -7,6 +7,10 @@ import { securityHeaders } from './http/security-headers'
 import { settleWrites } from './middleware/settle-writes'
 import { accountRouter } from './routes/account'
 import { authRouter } from './routes/auth'
+import { blocksRouter } from './routes/blocks'
+import { chatRouter } from './routes/chat'
+import { collabRouter } from './routes/collab'
+import { conversationsRouter } from './routes/conversations'
 import { dashboardRouter } from './routes/dashboard'
 import { dayListRouter } from './routes/day-list'
 import { eventsRouter } from './routes/events'
@@ -14,6 +18,8 @@ import { healthRouter } from './routes/health'
 import { imagesRouter } from './routes/images'
 import { ownBusinessesRouter } from './routes/own-businesses'
 import { ownEventsRouter } from './routes/own-events'
+import { reportsRouter } from './routes/reports'
+import { reviewRouter } from './routes/review'
 import type { Services } from './services'
 import { webAppRouter } from './web/web-app'
 
@@ -31,6 +37,12 @@ export const createApp = (services: Services) =>
     .route('/events', ownEventsRouter(services))
     .route('/businesses', ownBusinessesRouter(services))
     .route('/account', dashboardRouter(services))
+    .route('/', chatRouter(services))
+    .route('/collab', collabRouter(services))
+    .route('/conversations', conversationsRouter(services))
+    .route('/blocks', blocksRouter(services))
+    .route('/reports', reportsRouter(services))
+    .route('/moderation', reviewRouter(services))
     .route('/', webAppRouter())
     .notFound(() => refusal(404, 'not_found').getResponse())
     .onError(answerFailure(services))

@@ -4,6 +4,7 @@ import { assignCommand } from './commands/assign'
 import { backupCommand, restoreCommand } from './commands/backup'
 import { demoCommand } from './commands/demo'
 import { importCommand } from './commands/import'
+import { moderatorCommand } from './commands/moderator'
 import { serveCommand } from './commands/serve'
 import { SETTINGS_HELP } from './settings'
 
@@ -21,6 +22,7 @@ const program = new Command('nearby')
   .addCommand(restoreCommand)
   .addCommand(importCommand)
   .addCommand(assignCommand)
+  .addCommand(moderatorCommand)
 
 try {
   await program.parseAsync()

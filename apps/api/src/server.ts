@@ -2,6 +2,7 @@ import { type Database, OperatorError } from '@nearby/db'
 import { LIMITS } from '@nearby/domain/limits'
 import { createAuth } from './accounts/auth'
 import { createApp } from './app'
+import { type ChatSockets, chatSockets } from './chat/sockets'
 import { drain } from './http/drain'
 import { keepClearingImages } from './images/clear-unused'
 import type { Log } from './log'
@@ -11,7 +12,7 @@ import type { Settings } from './settings'
 export type ServerOptions = { database: Database; settings: Settings; log: Log; now(): Date }
 export type RunningServer = { url: string; services: Services; stop(): Promise<void> }
 
-function listen({ HOST, PORT }: Settings, app: ReturnType<typeof createApp>) {
+function listen({ HOST, PORT }: Settings, app: ReturnType<typeof createApp>, chat: ChatSockets) {
   try {
     return Bun.serve({
       hostname: HOST,
@@ -22,6 +23,7 @@ function listen({ HOST, PORT }: Settings, app: ReturnType<typeof createApp>) {
       idleTimeout: 130,
       maxRequestBodySize: 2 * LIMITS.imageBytes,
       fetch: app.fetch,
+      websocket: chat.handler,
     })
   } catch (error) {
     const cause =
@@ -43,10 +45,12 @@ export async function startServer({
   const services = { db, signals, settings, log, now, auth: await createAuth(db, settings) }
   // A backup brings the secret that signed its sessions.
   signals.on('restored', async () => Object.assign(services.auth, await createAuth(db, settings)))
-  const server = listen(settings, createApp(services))
+  const chat = chatSockets(services)
+  const server = listen(settings, createApp(services), chat)
   const stopClearingImages = keepClearingImages(services)
   const stop = () => {
     stopClearingImages()
+    chat.stop()
     return drain(server)
   }
   return { url: server.url.origin, services, stop }

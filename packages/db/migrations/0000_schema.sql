@@ -113,13 +113,31 @@ CREATE TABLE "collab_posts" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"post_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"event_id" uuid NOT NULL,
+	"event_id" uuid,
+	"conversation_id" uuid,
+	"seq" integer NOT NULL,
 	"author_id" uuid,
 	"text" text NOT NULL,
 	"sent_at" timestamp (3) with time zone NOT NULL,
-	"hidden" boolean DEFAULT false NOT NULL
+	"hidden" boolean DEFAULT false NOT NULL,
+	"nonce" text,
+	CONSTRAINT "messages_in_one_room" CHECK (num_nonnulls("messages"."event_id", "messages"."conversation_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "participants" (
+	"conversation_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"partner_id" uuid,
+	"read_seq" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "participants_conversation_id_user_id_pk" PRIMARY KEY("conversation_id","user_id"),
+	CONSTRAINT "participants_one_conversation_a_pair" UNIQUE("user_id","partner_id")
 );
 --> statement-breakpoint
 CREATE TABLE "favourites" (
@@ -146,15 +164,24 @@ CREATE TABLE "images" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"user_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_user_id_blocked_id_pk" PRIMARY KEY("user_id","blocked_id")
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"target_type" text NOT NULL,
-	"target_id" uuid NOT NULL,
+	"message_id" uuid,
+	"post_id" uuid,
+	"event_id" uuid,
 	"reporter_id" uuid NOT NULL,
 	"reason" text NOT NULL,
 	"status" text DEFAULT 'open' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "reports_once_each" UNIQUE("target_id","reporter_id")
+	CONSTRAINT "reports_once_each" UNIQUE NULLS NOT DISTINCT("reporter_id","message_id","post_id","event_id"),
+	CONSTRAINT "reports_one_target" CHECK (num_nonnulls("reports"."message_id", "reports"."post_id", "reports"."event_id") = 1)
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -184,11 +211,21 @@ ALTER TABLE "businesses" ADD CONSTRAINT "businesses_logo_id_images_id_fk" FOREIG
 ALTER TABLE "events" ADD CONSTRAINT "events_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_poster_id_images_id_fk" FOREIGN KEY ("poster_id") REFERENCES "public"."images"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collab_posts" ADD CONSTRAINT "collab_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_post_id_collab_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."collab_posts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participants" ADD CONSTRAINT "participants_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participants" ADD CONSTRAINT "participants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participants" ADD CONSTRAINT "participants_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "image_files" ADD CONSTRAINT "image_files_image_id_images_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."images"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_post_id_collab_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."collab_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stat_counts" ADD CONSTRAINT "stat_counts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stat_counts" ADD CONSTRAINT "stat_counts_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -202,8 +239,19 @@ CREATE INDEX "events_by_time_and_place" ON "events" USING gist (tstzrange("start
 CREATE INDEX "events_business_id_start_at_id_index" ON "events" USING btree ("business_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "events_poster_id_index" ON "events" USING btree ("poster_id") WHERE "events"."poster_id" is not null;--> statement-breakpoint
 CREATE INDEX "collab_posts_author_id_index" ON "collab_posts" USING btree ("author_id");--> statement-breakpoint
-CREATE INDEX "messages_event_id_sent_at_index" ON "messages" USING btree ("event_id","sent_at");--> statement-breakpoint
-CREATE INDEX "messages_author_id_index" ON "messages" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "collab_posts_type_created_at_id_index" ON "collab_posts" USING btree ("type","created_at","id") WHERE "collab_posts"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "collab_posts_province_created_at_index" ON "collab_posts" USING btree ("province","created_at") WHERE "collab_posts"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "conversations_post_id_index" ON "conversations" USING btree ("post_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_event_id_seq_index" ON "messages" USING btree ("event_id","seq") WHERE "messages"."event_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_conversation_id_seq_index" ON "messages" USING btree ("conversation_id","seq") WHERE "messages"."conversation_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_author_id_sent_at_index" ON "messages" USING btree ("author_id","sent_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_author_id_nonce_index" ON "messages" USING btree ("author_id","nonce") WHERE "messages"."nonce" is not null;--> statement-breakpoint
+CREATE INDEX "messages_hidden" ON "messages" USING btree ("event_id","conversation_id") WHERE "messages"."hidden";--> statement-breakpoint
+CREATE INDEX "participants_partner_id_index" ON "participants" USING btree ("partner_id");--> statement-breakpoint
 CREATE INDEX "images_owner_id_index" ON "images" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "reports_message_id_index" ON "reports" USING btree ("message_id");--> statement-breakpoint
+CREATE INDEX "reports_post_id_index" ON "reports" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "reports_event_id_index" ON "reports" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "reports_created_at_index" ON "reports" USING btree ("created_at") WHERE "reports"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "stat_counts_event_id_day_index" ON "stat_counts" USING btree ("event_id","day");

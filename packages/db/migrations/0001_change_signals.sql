@@ -47,3 +47,26 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER image_deleted AFTER DELETE ON images
 FOR EACH ROW EXECUTE FUNCTION signal_deleted_image();
+--> statement-breakpoint
+-- Once both members have deleted their accounts, nobody could ever read their conversation.
+CREATE FUNCTION drop_deserted_conversation() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM conversations WHERE id = OLD.conversation_id
+    AND NOT EXISTS (SELECT FROM participants WHERE conversation_id = OLD.conversation_id);
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER participant_left AFTER DELETE ON participants
+FOR EACH ROW EXECUTE FUNCTION drop_deserted_conversation();
+--> statement-breakpoint
+-- A message whose reporters have all deleted their accounts leaves the queue, and would otherwise
+-- stay hidden with no review.
+CREATE FUNCTION restore_unreported_message() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE messages SET hidden = false WHERE id = OLD.message_id AND hidden
+    AND NOT EXISTS (SELECT FROM reports WHERE message_id = OLD.message_id AND status = 'open');
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER open_report_deleted AFTER DELETE ON reports
+FOR EACH ROW WHEN (OLD.status = 'open') EXECUTE FUNCTION restore_unreported_message();

@@ -1,5 +1,6 @@
 // Messages between every server on one database, over LISTEN/NOTIFY.
 import { EventEmitter, once } from 'node:events'
+import type { RoomFrame } from '@nearby/domain/contracts/chat'
 import type { Box } from '@nearby/domain/distance'
 import { sql } from 'drizzle-orm'
 import type { Db, Driver } from './driver'
@@ -16,6 +17,11 @@ export type Topics = {
   restored: null
   catalogue: CatalogueChange
   imagesDeleted: null
+  /** For every socket in the room: an event's chat or a conversation. */
+  chat: { roomId: string; frame: RoomFrame }
+  roomGone: { roomId: string }
+  /** This user has blocked or unblocked someone. */
+  blocksChanged: { userId: string }
   /** Without `sessionId`, every session of that user. */
   sessionsEnded: { userId: string; sessionId?: string }
 }

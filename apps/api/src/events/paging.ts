@@ -1,7 +1,8 @@
 import { events } from '@nearby/db/schema'
-import { type Cursor, writeCursor } from '@nearby/domain/contracts/cursor'
+import type { Cursor } from '@nearby/domain/contracts/cursor'
 import { LIMITS } from '@nearby/domain/limits'
 import { sql } from 'drizzle-orm'
+import { cutPage } from '../http/paging'
 
 export const BY_START = [events.startAt, events.id]
 
@@ -14,7 +15,6 @@ export const startsAfter = (cursor: Cursor | null) =>
     : undefined
 
 export function toPage<T extends { id: string; startAt: string }>(rows: T[]) {
-  const page = rows.slice(0, LIMITS.pageSize)
-  const last = rows.length > page.length ? page.at(-1) : undefined
-  return { events: page, nextCursor: last ? writeCursor(last.startAt, last.id) : null }
+  const { page, nextCursor } = cutPage(rows, ({ startAt }) => startAt)
+  return { events: page, nextCursor }
 }

@@ -2,6 +2,7 @@ import { OperatorError } from '@nearby/db'
 import { businesses, users } from '@nearby/db/schema'
 import { idField } from '@nearby/domain/contracts/fields'
 import { eq } from 'drizzle-orm'
+import { accountByEmail } from '../accounts/by-email'
 import type { TaskContext } from '../commands/operator-task'
 
 export type Assignment = { businessId: string; email: string }
@@ -11,10 +12,8 @@ export async function assignBusiness(
   { db, print }: TaskContext,
   { businessId, email }: Assignment,
 ): Promise<number> {
-  const address = email.trim().toLowerCase()
-  const [member] = await db.select({ id: users.id }).from(users).where(eq(users.email, address))
-  if (!member)
-    throw new OperatorError(`No account has the e-mail ${address}. They must register first.`)
+  const member = await accountByEmail(db, email)
+  const address = member.email
 
   // The address of the venue's page, /v/{id}, is what an owner would send.
   const id = idField.safeParse(businessId.trim().split('/').at(-1)).data

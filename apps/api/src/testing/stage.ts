@@ -3,6 +3,7 @@ import { businesses, events, users } from '@nearby/db/schema'
 import type { SignedIn } from '@nearby/domain/contracts/account'
 import { HOUR_MS, type Instant, toMs } from '@nearby/domain/day'
 import { eq } from 'drizzle-orm'
+import { appendMessage } from '../chat/post-message'
 import { storeImage } from '../images/store-image'
 import { createLog } from '../log'
 import { startServer } from '../server'
@@ -36,7 +37,8 @@ export async function openStage(variables: Record<string, string> = {}) {
   let nowMs = toMs(STAGE_NOW)
   const now = () => new Date(nowMs)
   const settings = readSettings({ PORT: '0', ...variables })
-  const server = await startServer({ database, settings, now, log: createLog('error') })
+  const options = { database, settings, now, log: createLog('error') }
+  let server = await startServer(options)
 
   const call = callerOf(server.url)
 
@@ -111,6 +113,22 @@ export async function openStage(variables: Record<string, string> = {}) {
     addEvents,
     addMember,
     addPoster,
+    /** Fills an event's chat, past the limit a minute and without telling any socket. */
+    async addMessages(eventId: string, authorId: string, texts: string[]) {
+      const room = { kind: 'event', id: eventId } as const
+      const ids = []
+      for (const text of texts)
+        ids.push(
+          (await db.transaction((tx) => appendMessage(tx, { room, authorId, text }, now))).id,
+        )
+      return ids
+    },
+    stopServing: () => server.stop(),
+    /** After `stopServing`: a new server on the same port and database. */
+    async serveAgain() {
+      const PORT = Number(new URL(server.url).port)
+      server = await startServer({ ...options, settings: { ...settings, PORT } })
+    },
     setNow(instant: Instant) {
       nowMs = toMs(instant)
     },

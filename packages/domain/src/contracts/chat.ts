@@ -51,7 +51,7 @@ export type ClientFrame = z.output<typeof clientFrame>
 
 const sentAtField = z.iso
   .datetime({ offset: true })
-  .refine((instant) => instant >= '1970' && instant < '2200')
+  .refine((instant) => instant >= '1970' && instant < '2200', 'invalid_cursor')
   .transform((instant) => new Date(instant))
 
 export const historyQuery = z

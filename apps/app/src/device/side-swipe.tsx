@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
@@ -25,7 +25,9 @@ export function SideSwipe({ canGoBack, canGoForward, onSwipe, children }: SideSw
   return (
     <GestureHandlerRootView>
       <GestureDetector gesture={pan}>
-        <Animated.View style={[styles.fill, following]}>{children}</Animated.View>
+        <View collapsable={false} style={styles.fill}>
+          <Animated.View style={[styles.fill, following]}>{children}</Animated.View>
+        </View>
       </GestureDetector>
     </GestureHandlerRootView>
   )

@@ -9,6 +9,7 @@ const FILL = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 }
 type Drag = { x: number; y: number; at: number; dx: number; sideways: boolean }
 
 export function SideSwipe({ canGoBack, canGoForward, onSwipe, children }: SideSwipeProps) {
+  const page = useRef<HTMLDivElement>(null)
   const drag = useRef<Drag | null>(null)
 
   function start({ touches, timeStamp }: TouchEvent) {
@@ -18,27 +19,33 @@ export function SideSwipe({ canGoBack, canGoForward, onSwipe, children }: SideSw
       : null
   }
 
-  function move({ touches, currentTarget }: TouchEvent<HTMLElement>) {
-    const [now, touch] = [drag.current, touches[0]]
+  function move({ changedTouches }: TouchEvent) {
+    const [now, touch] = [drag.current, changedTouches[0]]
     if (!now || !touch) return
     now.dx = touch.clientX - now.x
     if (!now.sideways && Math.abs(touch.clientY - now.y) > SWIPE_SLOP) drag.current = null
     else now.sideways ||= Math.abs(now.dx) > SWIPE_SLOP
     if (now.sideways)
-      currentTarget.style.translate = `${dragOffset(now.dx, canGoBack, canGoForward)}px`
+      page.current?.style.setProperty(
+        'translate',
+        `${dragOffset(now.dx, canGoBack, canGoForward)}px`,
+      )
   }
 
-  function end({ type, timeStamp, currentTarget }: TouchEvent<HTMLElement>) {
+  function end(event: TouchEvent) {
+    // A busy page hears of only some moves, so the finger's last place counts too.
+    move(event)
+    const { type, timeStamp } = event
     const done = drag.current
     drag.current = null
-    currentTarget.style.translate = ''
+    page.current?.style.removeProperty('translate')
     if (!done?.sideways) return
     const speed = (1000 * done.dx) / (timeStamp - done.at)
     const step = type === 'touchend' ? stepOfDrag(done.dx, speed, canGoBack, canGoForward) : null
     if (step !== null) onSwipe(step)
     const from = dragOffset(done.dx, canGoBack, canGoForward) * (step === null ? 1 : -1)
     if (!prefersReducedMotion())
-      currentTarget.animate(
+      page.current?.animate(
         { translate: [`${from}px`, '0'] },
         { duration: SETTLE_MS, easing: 'ease-out' },
       )
@@ -46,7 +53,9 @@ export function SideSwipe({ canGoBack, canGoForward, onSwipe, children }: SideSw
 
   return (
     <div style={FILL} onTouchStart={start} onTouchMove={move} onTouchEnd={end} onTouchCancel={end}>
-      {children}
+      <div ref={page} style={FILL}>
+        {children}
+      </div>
     </div>
   )
 }

@@ -44,10 +44,14 @@ export function keyWord(title: string): string {
   ).toUpperCase()
 }
 
-export function composeArt({ id, category, title }: ArtSubject): Art {
+export function composeArt({ id, category, title }: ArtSubject, reach: number): Art {
   const dice = diceFor(id)
   const { subjects, others } = MOTIFS[category]
   const folded = foldName(title)
   const motif = subjects.find(([names]) => names.test(folded))?.[1] ?? pick(dice, others)
-  return { inks: pick(dice, ART_INKS[category]), layers: motif(dice), word: keyWord(title) }
+  return {
+    inks: pick(dice, ART_INKS[category]),
+    layers: motif({ dice, reach }),
+    word: keyWord(title),
+  }
 }

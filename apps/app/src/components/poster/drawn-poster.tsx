@@ -6,6 +6,7 @@ import { type ArtSubject, composeArt } from './art'
 import { SCENE } from './shapes'
 
 const WIDTH = SCENE.right - SCENE.left
+const ROW_REACH = 50
 /** A capital's width in the lettering's font, as a share of the font size. */
 const CAPITAL_WIDTH = 0.7
 
@@ -16,7 +17,7 @@ type DrawnPosterProps = ArtSubject & {
 
 export const DrawnPoster = memo(function DrawnPoster({ shape, ...subject }: DrawnPosterProps) {
   const sky = useId()
-  const { inks, layers, word } = composeArt(subject)
+  const { inks, layers, word } = composeArt(subject, shape > 1 ? SCENE.right : ROW_REACH)
   const shown = shape * SCENE.height
   const fontSize = Math.min(shape > 1 ? 17 : 14, (0.86 * shown) / (word.length * CAPITAL_WIDTH))
   return (

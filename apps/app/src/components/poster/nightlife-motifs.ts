@@ -2,7 +2,7 @@ import {
   across,
   box,
   circle,
-  type Dice,
+  type Easel,
   type Layer,
   line,
   type Motif,
@@ -16,18 +16,18 @@ import {
 const floor: Layer = { ink: 'deep', d: box(-200, 88, 400, 32) }
 
 /** Heads and shoulders along the foot of the scene. */
-const crowd = (dice: Dice): Layer => ({
+const crowd = (easel: Easel): Layer => ({
   ink: 'deep',
   d:
     floor.d +
-    across(12, (x) => {
-      const y = dice(76, 83)
+    across(easel, 12, (x) => {
+      const y = easel.dice(76, 83)
       return circle(x, y, 3.8) + circle(x, y + 12, 9)
     }),
 })
 
-const rings: Motif = (dice) => {
-  const x = dice(-12, 12)
+const rings: Motif = (easel) => {
+  const x = easel.dice(-12, 12)
   return [
     { ink: 'accent', stroke: 1, opacity: 0.55, d: times(12, (at) => circle(x, 44, 42 + at * 12)) },
     { ink: 'glow', stroke: 2, d: times(5, (at) => circle(x, 44, 4 + at * 7)) },
@@ -35,10 +35,10 @@ const rings: Motif = (dice) => {
   ]
 }
 
-const levels: Motif = (dice) => {
+const levels: Motif = (easel) => {
   const bars = (shift: number) =>
-    across(18, (x) => {
-      const half = dice(5, 32)
+    across(easel, 18, (x) => {
+      const half = easel.dice(5, 32)
       return line(x + shift, 45 - half, x + shift, 45 + half)
     })
   return [
@@ -48,16 +48,16 @@ const levels: Motif = (dice) => {
   ]
 }
 
-const sunset: Motif = (dice) => [
-  stars(dice, 44),
+const sunset: Motif = (easel) => [
+  stars(easel, 44),
   { ink: 'glow', d: circle(0, 50, 32) },
   { ink: 'mid', d: times(5, (at) => box(-200, 56 + at * 6.6, 400, 1.4 + at * 1.1)) },
   floor,
 ]
 
-const mirrorBall: Motif = (dice) => [
+const mirrorBall: Motif = (easel) => [
   { ink: 'accent', stroke: 5, opacity: 0.22, d: rays(0, 40, 30, 220, 18) },
-  stars(dice, 70),
+  stars(easel, 70),
   { ink: 'glow', d: circle(0, 40, 24) + box(-0.6, SCENE.top, 1.2, 17 - SCENE.top) },
   {
     ink: 'top',
@@ -67,30 +67,31 @@ const mirrorBall: Motif = (dice) => [
       line(0, 16, 0, 64) +
       [24, 32, 40, 48, 56].map((y) => line(-24, y, 24, y)).join(''),
   },
-  crowd(dice),
+  crowd(easel),
 ]
 
-const record: Motif = () => [
-  { ink: 'accent', d: across(84, (x) => circle(x + 3, 48, 34)) },
-  { ink: 'deep', d: across(84, (x) => circle(x, 45, 34)) },
+const record: Motif = (easel) => [
+  { ink: 'accent', d: across(easel, 84, (x) => circle(x + 3, 48, 34)) },
+  { ink: 'deep', d: across(easel, 84, (x) => circle(x, 45, 34)) },
   {
     ink: 'pale',
     stroke: 0.5,
     opacity: 0.35,
-    d: across(84, (x) => times(5, (at) => circle(x, 45, 16 + at * 3.8))),
+    d: across(easel, 84, (x) => times(5, (at) => circle(x, 45, 16 + at * 3.8))),
   },
-  { ink: 'glow', stroke: 9, d: across(84, (x) => circle(x, 45, 6.5)) },
+  { ink: 'glow', stroke: 9, d: across(easel, 84, (x) => circle(x, 45, 6.5)) },
   floor,
 ]
 
-const cocktail: Motif = (dice) => [
-  stars(dice, 80),
-  { ink: 'accent', d: across(78, (x) => circle(x + 21, 25, 9)) },
-  { ink: 'glow', d: across(78, (x) => polygon(x - 18, 32, x + 18, 32, x, 52)) },
+const cocktail: Motif = (easel) => [
+  stars(easel, 80),
+  { ink: 'accent', d: across(easel, 78, (x) => circle(x + 21, 25, 9)) },
+  { ink: 'glow', d: across(easel, 78, (x) => polygon(x - 18, 32, x + 18, 32, x, 52)) },
   {
     ink: 'pale',
     stroke: 1.8,
     d: across(
+      easel,
       78,
       (x) =>
         polygon(x - 25, 26, x + 25, 26, x, 54) +
@@ -102,17 +103,17 @@ const cocktail: Motif = (dice) => [
   floor,
 ]
 
-const beams: Motif = (dice) => {
+const beams: Motif = (easel) => {
   const sweep = (shift: number) =>
-    across(60, (x) => {
-      const aim = x + shift + dice(-60, 60)
+    across(easel, 60, (x) => {
+      const aim = x + shift + easel.dice(-60, 60)
       return polygon(x + shift, 6, aim + 17, 92, aim - 17, 92)
     })
   return [
     { ink: 'glow', opacity: 0.5, d: sweep(0) },
     { ink: 'accent', opacity: 0.5, d: sweep(30) },
-    { ink: 'pale', d: across(30, (x) => circle(x, 7, 2.6)) },
-    crowd(dice),
+    { ink: 'pale', d: across(easel, 30, (x) => circle(x, 7, 2.6)) },
+    crowd(easel),
   ]
 }
 

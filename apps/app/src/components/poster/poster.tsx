@@ -1,10 +1,10 @@
 import type { EventSummary } from '@nearby/domain/contracts/event'
 import type { ImageSize } from '@nearby/domain/vocabulary'
-import { Image } from 'expo-image'
 import { useState } from 'react'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { imageAddress } from '@/data/api'
 import { useOnline } from '@/data/connection'
+import { Picture } from '@/device/picture'
 import type { ArtSubject } from './art'
 import { DrawnPoster } from './drawn-poster'
 
@@ -43,21 +43,13 @@ export function Poster({
       ) : (
         <>
           {size !== 'row' && (
-            <Image
-              key={`fill ${shown}`}
-              accessibilityLabel=""
-              source={imageAddress(shown, 'row')}
-              contentFit="cover"
-              blurRadius={24}
-              style={styles.fill}
-            />
+            <View style={styles.fill}>
+              <Picture uri={imageAddress(shown, 'row')} fit="cover" blur={24} />
+            </View>
           )}
-          <Image
-            key={shown}
-            accessibilityLabel=""
-            source={imageAddress(shown, size)}
-            contentFit="contain"
-            style={StyleSheet.absoluteFill}
+          <Picture
+            uri={imageAddress(shown, size)}
+            fit="contain"
             onError={() => setFailed(attempt)}
           />
         </>

@@ -10,7 +10,10 @@ export type Layer = { ink: keyof ArtInks; d: string; stroke?: number; opacity?: 
 /** A number from `min` up to `max`. The same event always draws the same ones. */
 export type Dice = (min: number, max: number) => number
 
-export type Motif = (dice: Dice) => Layer[]
+/** `reach` is how far from the middle the frame can show. Drawing beyond it only slows a list. */
+export type Easel = { dice: Dice; reach: number }
+
+export type Motif = (easel: Easel) => Layer[]
 
 const n = (value: number) => Math.round(value * 10) / 10
 
@@ -29,8 +32,12 @@ export const times = (count: number, draw: (index: number) => string) =>
   Array.from({ length: count }, (_, index) => draw(index)).join('')
 
 /** Repeats a piece every `step` across the scene, with one at x = 0. */
-export function across(step: number, draw: (x: number, index: number) => string): string {
-  const each = Math.ceil(SCENE.right / step)
+export function across(
+  { reach }: Easel,
+  step: number,
+  draw: (x: number, index: number) => string,
+): string {
+  const each = Math.ceil(reach / step)
   return times(2 * each + 1, (index) => draw((index - each) * step, index))
 }
 
@@ -48,11 +55,16 @@ export const rays = (x: number, y: number, from: number, to: number, count: numb
 export const wave = (y: number, rise: number, span: number, shift: number) =>
   `M${n(SCENE.left - 2 * span + shift)} 120V${y}q${span / 2} ${-rise} ${span} 0${`t${span} 0`.repeat(Math.ceil(400 / span) + 3)}V120z`
 
-export const stars = (dice: Dice, lowest: number): Layer => ({
+export const stars = (easel: Easel, lowest: number): Layer => ({
   ink: 'pale',
   opacity: 0.7,
-  d: across(13, (x) => circle(x + dice(-5, 5), dice(4, lowest), dice(0.3, 0.9))),
+  d: across(easel, 13, (x) =>
+    circle(x + easel.dice(-5, 5), easel.dice(4, lowest), easel.dice(0.3, 0.9)),
+  ),
 })
 
 /** The foreground that the lettering stands on. */
-export const ground = (dice: Dice): Layer => ({ ink: 'deep', d: wave(88, 7, 110, dice(0, 110)) })
+export const ground = (easel: Easel): Layer => ({
+  ink: 'deep',
+  d: wave(88, 7, 110, easel.dice(0, 110)),
+})

@@ -96,6 +96,7 @@ const STEPS = {
       return { passed: expected, failed: unexpected + flaky, skipped }
     })
   },
+  phone: () => bunTests(['./scripts/phone'], ''),
   package: () => check('bun', 'scripts/check-package.ts'),
 }
 

@@ -38,7 +38,7 @@ async function furnish() {
   const post = { type: 'wanted', role: 'dj', province: 'RN', text: 'Ciao' }
   const postId = await idOf(collabPosts, { ...post, authorId, createdAt })
   const ownPostId = await idOf(collabPosts, { ...post, authorId: user.id, createdAt })
-  const messageId = await idOf(messages, { eventId, authorId, text: 'Ciao', sentAt })
+  const messageId = await idOf(messages, { eventId, seq: 1, authorId, text: 'Ciao', sentAt })
   const conversation = await stage.call('POST', `/collab/${postId}/contact`, { token })
   const imageId = await stage.addPoster({ width: 8, height: 8 })
   const day = '2027-01-09'

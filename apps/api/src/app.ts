@@ -16,10 +16,12 @@ import { dayListRouter } from './routes/day-list'
 import { eventsRouter } from './routes/events'
 import { healthRouter } from './routes/health'
 import { imagesRouter } from './routes/images'
+import { mapRouter } from './routes/map'
 import { ownBusinessesRouter } from './routes/own-businesses'
 import { ownEventsRouter } from './routes/own-events'
 import { reportsRouter } from './routes/reports'
 import { reviewRouter } from './routes/review'
+import { statsRouter } from './routes/stats'
 import type { Services } from './services'
 import { webAppRouter } from './web/web-app'
 
@@ -28,8 +30,11 @@ export const createApp = (services: Services) =>
     // The busiest route comes before all middleware, so that a cached answer runs none.
     .route('/events', dayListRouter(services))
     .use(logRequests(services), securityHeaders(services.settings), trustProxies(services.settings))
+    // No cache depends on a count, so counting waits for none.
+    .route('/stats', statsRouter(services))
     .use(settleWrites(services))
     .route('/health', healthRouter(services))
+    .route('/map', mapRouter(services))
     .route('/images', imagesRouter(services))
     .route('/auth', authRouter(services))
     .route('/account', accountRouter(services))

@@ -6,6 +6,7 @@ const NAMES = `
   account-outline
   alert-circle-outline
   arrow-left
+  at
   bell-off-outline
   bell-outline
   calendar
@@ -20,18 +21,32 @@ const NAMES = `
   close
   cloud-off-outline
   crosshairs-gps
+  directions
+  email-outline
   file-document-outline
+  glass-cocktail
   handshake-outline
   heart
   heart-outline
   magnify
-  map-outline
+  map-marker
   map-marker-outline
+  map-outline
   menu-down
+  minus
+  music
   near-me
   pencil
+  phone-outline
+  plus
+  share-variant-outline
   shield-lock-outline
+  storefront-outline
+  tent
+  ticket-outline
+  tune-variant
   weather-night
+  web
   white-balance-sunny
 `
 

@@ -7,6 +7,7 @@ import { card } from './card'
 import { common } from './common'
 import { errors } from './errors'
 import { home } from './home'
+import { map } from './map'
 
 export type Language = 'en' | 'it'
 
@@ -17,6 +18,7 @@ const translation = (language: Language) => ({
   common: common[language],
   errors: errors[language],
   home: home[language],
+  map: map[language],
 })
 
 declare module 'i18next' {

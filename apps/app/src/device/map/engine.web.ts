@@ -1,0 +1,3 @@
+export const HAS_ENGINE = true
+
+export const loadEngine = () => import('./maplibre-surface')

@@ -1,0 +1,36 @@
+import { strings } from './strings'
+
+export const map = strings(
+  {
+    label: 'Map of venues and organisers',
+    of: 'Map of {{place}}',
+    placePin: 'Map: tap to place the pin',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    cluster: '{{count}} venues',
+    profile: 'Profile',
+    navigate: 'Navigate',
+    approximate: 'The pin marks the town, not the address.',
+    chooseProvince: 'Choose a province',
+    chooseHint: 'The map shows the venues and organisers in and around one province.',
+    empty: 'No venues around here yet',
+    emptyHint: 'Try the other category, or another province.',
+    loadFailed: "Couldn't load venues",
+  },
+  {
+    label: 'Mappa di locali e organizzatori',
+    of: 'Mappa di {{place}}',
+    placePin: 'Mappa: tocca per mettere il segnaposto',
+    zoomIn: 'Ingrandisci',
+    zoomOut: 'Riduci',
+    cluster: '{{count}} luoghi',
+    profile: 'Profilo',
+    navigate: 'Indicazioni',
+    approximate: "Il segnaposto indica il comune, non l'indirizzo.",
+    chooseProvince: 'Scegli una provincia',
+    chooseHint: 'La mappa mostra locali e organizzatori di una provincia e dei dintorni.',
+    empty: 'Ancora nessun luogo qui intorno',
+    emptyHint: "Prova l'altra categoria o un'altra provincia.",
+    loadFailed: 'Impossibile caricare i luoghi',
+  },
+)

@@ -10,6 +10,7 @@ import type {
 import { api } from './api'
 import { queryClient } from './query-client'
 import { endSession, keepMember, PRIVATE } from './session'
+import { forgetUnsentForms } from './unsent-forms'
 
 export const profileQuery = {
   queryKey: [PRIVATE, 'profile'],
@@ -39,12 +40,13 @@ export const logIn = async (form: Credentials): Promise<SignedIn> =>
 /** Works offline too: the device forgets the token whether or not the server hears of it. */
 export function logOut(): Promise<void> {
   api.post('/auth/logout').catch(() => {})
+  void forgetUnsentForms()
   return endSession()
 }
 
 export async function deleteAccount(): Promise<void> {
   await api.delete('/account')
-  await endSession()
+  await Promise.all([endSession(), forgetUnsentForms()])
 }
 
 export async function askForResetLink(form: ResetRequest): Promise<void> {

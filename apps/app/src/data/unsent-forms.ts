@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { useEffect, useState } from 'react'
 import { useMember } from './session'
 
+const PREFIX = 'unsent:'
+
 export type Unsent<Values> = {
   earlier: { values: Values; typedAt: number } | null
   keep(values: Values): void
@@ -11,7 +13,7 @@ export type Unsent<Values> = {
 
 /** Undefined until the device has been read. */
 export function useUnsent<Values>(formName: string): Unsent<Values> | undefined {
-  const key = `unsent:${useMember()?.id}:${formName}`
+  const key = `${PREFIX}${useMember()?.id}:${formName}`
   const [unsent, setUnsent] = useState<Unsent<Values>>()
   useEffect(() => {
     void AsyncStorage.getItem(key).then((text) =>
@@ -27,4 +29,10 @@ export function useUnsent<Values>(formName: string): Unsent<Values> | undefined 
     )
   }, [key])
   return unsent
+}
+
+/** For a member who leaves this device on purpose. An expired session keeps them. */
+export async function forgetUnsentForms(): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys()
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(PREFIX)))
 }

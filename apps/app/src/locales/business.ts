@@ -51,6 +51,7 @@ export const business = strings(
       save: 'Save changes',
       restored: 'Your unsaved changes are back',
       discard: 'Discard',
+      notSaved: 'Not saved. {{cause}}',
     },
     event: {
       'new': 'New event',
@@ -64,6 +65,7 @@ export const business = strings(
       venueType: 'Venue type',
       preview: 'Preview',
       previewHint: 'The card shows here once its times and price can be read.',
+      details: 'Poster and description',
     },
     when: {
       title: 'When (Italian time)',
@@ -140,7 +142,7 @@ export const business = strings(
       },
     },
     errors: {
-      check_fields: 'Not saved yet: check the marked fields.',
+      required: 'A required field is empty.',
       invalid_time: 'Enter a time, such as 21:30.',
       skipped_time: 'The clocks skip this time that night.',
       end_before_start: 'The end must be after the start.',
@@ -215,6 +217,7 @@ export const business = strings(
       save: 'Salva le modifiche',
       restored: 'Ripristinate le modifiche non salvate',
       discard: 'Scarta',
+      notSaved: 'Non salvato. {{cause}}',
     },
     event: {
       'new': 'Nuovo evento',
@@ -228,6 +231,7 @@ export const business = strings(
       venueType: 'Tipo di luogo',
       preview: 'Anteprima',
       previewHint: 'La scheda compare qui quando orari e prezzo sono validi.',
+      details: 'Locandina e descrizione',
     },
     when: {
       title: 'Quando (ora italiana)',
@@ -308,7 +312,7 @@ export const business = strings(
       },
     },
     errors: {
-      check_fields: 'Non ancora salvato: controlla i campi segnati.',
+      required: 'Un campo obbligatorio è vuoto.',
       invalid_time: 'Inserisci un orario, ad esempio 21:30.',
       skipped_time: "Quella notte questo orario non esiste per l'ora legale.",
       end_before_start: "La fine deve essere dopo l'inizio.",

@@ -82,8 +82,6 @@ function EventForm(props: EventFormProps) {
         values={VENUE_TYPES}
         labelOf={(type) => t(`common.venueType.${type}`)}
       />
-      <PictureField kind="poster" />
-      <TextEntry name="description" label={t('business.form.description')} multiline />
       <WhenFields canRepeat={!editing} />
       <PlaceFields businessId={business.id} />
       <Heading level={2}>{t('business.price.title')}</Heading>
@@ -103,6 +101,9 @@ function EventForm(props: EventFormProps) {
       </Pair>
       <PriceNote />
       <TextEntry name="ticketUrl" label={t('business.price.tickets')} {...LINK_INPUT} />
+      <Heading level={2}>{t('business.event.details')}</Heading>
+      <PictureField kind="poster" />
+      <TextEntry name="description" label={t('business.form.description')} multiline />
       <EventPreview business={business} />
     </KeptForm>
   )

@@ -101,10 +101,13 @@ function Form<Values extends { id: string }>({
     setRestored(false)
   }
 
-  const fault = errors.root?.message ?? (Object.keys(errors).length > 0 && 'check_fields')
+  // The field at fault may be out of view, so its fault is repeated beside the button.
+  const fault = Object.values(errors)[0]?.message
   const footer = (
     <>
-      {fault ? <ErrorLine text={errorText(fault, 'business')} /> : null}
+      {typeof fault === 'string' && (
+        <ErrorLine text={t('business.form.notSaved', { cause: errorText(fault, 'business') })} />
+      )}
       <View style={styles.buttons}>
         {submits.map((submit) => (
           <Button

@@ -30,7 +30,10 @@ export function withoutLargeProfile(png: Buffer): Buffer {
 
 /** The picture's average colour, as `#rrggbb`. */
 export async function averageColor(picture: Uint8Array): Promise<string> {
-  const png = await new Bun.Image(picture).resize(1, 1, { filter: 'box' }).png().buffer()
+  const shrink = (from: Uint8Array, side: number) =>
+    new Bun.Image(from).resize(side, side, { filter: 'box' }).png().buffer()
+  // In two steps, since one pixel of a resize takes in only a few hundred around its middle.
+  const png = await shrink(await shrink(picture, 16), 1)
   const chunk = findChunk(png, 'IDAT')
   if (!chunk) throw new Error('A PNG has no pixels')
   // After the row's filter byte come the pixel's own values: no filter alters a first pixel.

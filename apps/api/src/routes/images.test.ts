@@ -100,10 +100,11 @@ test.each([
   }
 })
 
-test('the colour is the average of the picture', async () => {
-  const halves = '<rect width="50" height="9" fill="#c80064"/><rect x="50" width="50" height="9"/>'
-  const { body } = await upload(drawSvg(svgDocument(100, 9, halves)))
-  expect(body.color).toBe('#640032')
+test('the colour is the average of the whole picture, not of its middle', async () => {
+  const framed =
+    '<rect width="1280" height="1280" fill="#c80064"/><rect x="320" y="320" width="640" height="640"/>'
+  const { body } = await upload(drawSvg(svgDocument(1280, 1280, framed)))
+  expect(body.color).toBe('#96004b')
 })
 
 test('a row stays under 20 KB for noise with transparency and a heavy colour profile', async () => {

@@ -5,6 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { imageAddress } from '@/data/api'
 import { useOnline } from '@/data/connection'
 import { Picture } from '@/device/picture'
+import { themedStyles } from '@/styles/theme'
 import type { ArtSubject } from './art'
 import { DrawnPoster } from './drawn-poster'
 
@@ -24,29 +25,26 @@ export function Poster({
   size,
   style,
 }: PosterProps) {
+  const styles = useStyles()
   // One that failed offline gets another try when the connection returns.
   const attempt = `${posterUrl} ${useOnline()}`
   const [failed, setFailed] = useState<string | null>(null)
   const shown = attempt === failed ? null : posterUrl
   return (
-    <View
-      aria-hidden
-      testID="poster"
-      style={[
-        styles.frame,
-        style,
-        shown !== null && posterColor !== null && { backgroundColor: posterColor },
-      ]}
-    >
+    <View aria-hidden testID="poster" style={[styles.frame, style]}>
       {shown === null ? (
         <DrawnPoster id={id} category={category} title={title} shape={SHAPES[size]} />
       ) : (
         <>
-          {size !== 'row' && (
-            <View style={styles.fill}>
-              <Picture uri={imageAddress(shown, 'row')} fit="cover" blur={24} />
-            </View>
-          )}
+          <View
+            style={[
+              size === 'row' ? StyleSheet.absoluteFill : styles.overhang,
+              styles.fill,
+              { backgroundColor: posterColor ?? undefined },
+            ]}
+          >
+            {size !== 'row' && <Picture uri={imageAddress(shown, 'row')} fit="cover" blur={24} />}
+          </View>
           <Picture
             uri={imageAddress(shown, size)}
             fit="contain"
@@ -58,8 +56,10 @@ export function Poster({
   )
 }
 
-const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
+const useStyles = themedStyles(({ dark, well }) => ({
+  frame: { overflow: 'hidden', backgroundColor: well },
+  // Dimmed at night, so that a pale flyer does not light up the whole card.
+  fill: { opacity: dark ? 0.6 : 0.9 },
   // Larger than the frame, which hides the pale edge that blurring leaves.
-  fill: { position: 'absolute', top: -40, right: -40, bottom: -40, left: -40, opacity: 0.85 },
-})
+  overhang: { position: 'absolute', top: -40, right: -40, bottom: -40, left: -40 },
+}))

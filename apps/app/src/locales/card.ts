@@ -31,7 +31,7 @@ export const card = strings(
     untilDate: 'fino al {{day}}',
     onNow: 'In corso',
     startsIn: 'Inizia tra {{minutes}} min',
-    dayCount: 'Giorno {{day}} di {{of}}',
+    dayCount: 'Giorno {{day}}/{{of}}',
     ended: 'Finito',
     cancelled: 'Annullato',
     away: 'a {{distance}}',

@@ -3,8 +3,9 @@ import type { Day } from '@nearby/domain/day'
 import { readable, venueName } from '@nearby/domain/readable'
 import { t } from 'i18next'
 import { memo } from 'react'
-import { View } from 'react-native'
+import { PixelRatio, View } from 'react-native'
 import { useNow } from '@/device/clock'
+import { STYLE_TEXT_SCALE } from '@/device/text-scale'
 import { priceText } from '@/locales/formats'
 import { Poster } from '../poster/poster'
 import { SaveButton } from '../save-button'
@@ -33,6 +34,8 @@ export const EventCard = memo(function EventCard({
   large = false,
 }: EventCardProps) {
   const styles = useCardStyles()
+  // Very large text leaves no room for a title beside the poster.
+  const stacked = large || PixelRatio.getFontScale() * STYLE_TEXT_SCALE > 1.4
   const status = statusLine(event, listDay, useNow())
   const title = readable(event.title)
   const venue = venueName(event)
@@ -54,13 +57,13 @@ export const EventCard = memo(function EventCard({
     <View testID="event-card" style={styles.card}>
       <Touchable
         aria-label={sentence.filter(Boolean).join(', ')}
-        style={large ? styles.large : styles.row}
+        style={stacked ? styles.large : styles.row}
         onPress={() => openEvent(event)}
       >
         <Poster
           event={event}
-          size={large ? 'card' : 'row'}
-          style={large ? styles.largePoster : styles.rowPoster}
+          size={stacked ? 'card' : 'row'}
+          style={stacked ? styles.largePoster : styles.rowPoster}
         />
         <View style={styles.texts}>
           {status && (
@@ -98,7 +101,7 @@ export const EventCard = memo(function EventCard({
           </View>
         </View>
       </Touchable>
-      <SaveButton event={event} style={large ? styles.largeHeart : styles.rowHeart} />
+      <SaveButton event={event} style={stacked ? styles.largeHeart : styles.rowHeart} />
     </View>
   )
 })

@@ -4,6 +4,7 @@ import { composeArt, keyWord } from './art'
 test.each([
   ['Sagra della Piadina', 'PIADINA'],
   ["XX FESTA DELLA SOLIDARIETA'", 'SOLIDARIETÀ'],
+  ['FESTA DI SAN ROCCO', 'SAN ROCCO'],
   ['Festa', 'FESTA'],
   ['2027 ★', ''],
 ])('the poster of %s says %s', (title, word) => {

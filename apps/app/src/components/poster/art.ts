@@ -27,14 +27,14 @@ function diceFor(id: string): Dice {
 const pick = <T>(dice: Dice, items: readonly [T, ...T[]]): T =>
   items[Math.floor(dice(0, items.length))] ?? items[0]
 
-const LONGEST_WORD = 12
+const LONGEST_WORD = 14
 const FILLER =
   /^(?:de[gl]l?[aeio]?|all[aeo]?|[dn][ae]ll[aeo]?|sull[aeo]|sotto|quest[aeio]|sant[aio]?|edizione|annuale|with)$/i
 const COMMONPLACE = /^(?:fest[ae]|festival|sagra|fiera|serata|notte|night|party|gruppo|grande?)$/i
 
 /** The word that tells this event from others: `PIADINA` for `Sagra della Piadina`. */
 export function keyWord(title: string): string {
-  const words = (readable(title).match(/\p{L}{3,}/gu) ?? []).filter(
+  const words = (readable(title).match(/(?:\bSan(?:ta? |t'| ))?\p{L}{3,}/gu) ?? []).filter(
     (word) => word.length <= LONGEST_WORD && !FILLER.test(word),
   )
   return (

@@ -344,7 +344,7 @@ export const FESTIVAL_SUBJECTS: [RegExp, Motif][] = [
   [/mercat|market|antiquar|bancarell/, stalls],
   [/alp[ie]|mont[aei]|cammin|rifugio|trail|corsa|marcia/, peaks],
   [/sagra|cena|pranzo|food|sapor|gust|polent|spied|grigli|pizz|gastronom/, table],
-  [/patron|\bsan\b|\bsant|madonna|capodanno|fuochi|ferragosto/, fireworks],
+  [/patron|capodanno|fuochi|pirotecn/, fireworks],
   [/fiera|carneval|giostr|palio/, wheel],
   [/nott[ei]|\bsera|stelle|music|concert|\bball/, lanterns],
 ]

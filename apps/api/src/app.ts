@@ -22,7 +22,10 @@ import { ownEventsRouter } from './routes/own-events'
 import { reportsRouter } from './routes/reports'
 import { reviewRouter } from './routes/review'
 import { statsRouter } from './routes/stats'
+import { venuesRouter } from './routes/venues'
 import type { Services } from './services'
+import { appLinksRouter } from './web/app-links'
+import { shareLinkRouter } from './web/share-link'
 import { webAppRouter } from './web/web-app'
 
 export const createApp = (services: Services) =>
@@ -40,6 +43,7 @@ export const createApp = (services: Services) =>
     .route('/account', accountRouter(services))
     .route('/events', eventsRouter(services))
     .route('/events', ownEventsRouter(services))
+    .route('/businesses', venuesRouter(services))
     .route('/businesses', ownBusinessesRouter(services))
     .route('/account', dashboardRouter(services))
     .route('/', chatRouter(services))
@@ -48,6 +52,8 @@ export const createApp = (services: Services) =>
     .route('/blocks', blocksRouter(services))
     .route('/reports', reportsRouter(services))
     .route('/moderation', reviewRouter(services))
+    .route('/.well-known', appLinksRouter(services))
+    .route('/e', shareLinkRouter(services))
     .route('/', webAppRouter())
     .notFound(() => refusal(404, 'not_found').getResponse())
     .onError(answerFailure(services))

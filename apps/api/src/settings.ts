@@ -3,6 +3,9 @@ import { OperatorError, type Storage } from '@nearby/db'
 import { z } from 'zod'
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
+const appId = z
+  .string()
+  .regex(/^[\w-]+(\.[\w-]+)+$/, 'must be an identifier, as in com.example.nearby')
 const PORT_RULE = 'must be a whole number from 0 to 65535'
 
 const environment = z.object({
@@ -45,7 +48,26 @@ const environment = z.object({
     .string()
     .regex(/^pk\./, 'must be a public token, starting with pk.')
     .optional()
-    .describe('a public Mapbox token, for streets on the map'),
+    .describe('a public Mapbox token, for streets on the web app’s map'),
+  APP_STORE_URL: webAddress.optional().describe('where share links send an iPhone without the app'),
+  PLAY_STORE_URL: webAddress.optional().describe('where share links send Android without the app'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, 'must be ten capitals and digits')
+    .optional()
+    .describe('with IOS_BUNDLE_ID, lets share links open the iOS app'),
+  IOS_BUNDLE_ID: appId.optional().describe('the identifier that the iOS app was built with'),
+  ANDROID_PACKAGE: appId.optional().describe('the identifier that the Android app was built with'),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .toUpperCase()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .refine(
+      (prints) => prints.every((print) => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(print)),
+      'must be SHA-256 fingerprints, as in 14:6D:…:E5, separated by commas',
+    )
+    .optional()
+    .describe('with ANDROID_PACKAGE, lets share links open the Android app'),
   AUTH_SECRET: z
     .string()
     .min(32, 'must have at least 32 characters')

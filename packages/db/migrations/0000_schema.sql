@@ -87,6 +87,7 @@ CREATE TABLE "events" (
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"precision" text NOT NULL,
+	"city_key" text GENERATED ALWAYS AS (regexp_replace(lower(normalize(city, nfd)), '[^a-z0-9]', '', 'g')) STORED,
 	"price_min_cents" integer,
 	"price_max_cents" integer,
 	"ticket_url" text,
@@ -236,6 +237,10 @@ CREATE INDEX "businesses_owner_id_index" ON "businesses" USING btree ("owner_id"
 CREATE INDEX "businesses_logo_id_index" ON "businesses" USING btree ("logo_id") WHERE "businesses"."logo_id" is not null;--> statement-breakpoint
 CREATE INDEX "businesses_by_place" ON "businesses" USING gist (point("lng", "lat"));--> statement-breakpoint
 CREATE INDEX "events_by_time_and_place" ON "events" USING gist (tstzrange("start_at", "end_at"),point("lng", "lat")) WHERE "events"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "events_by_start" ON "events" USING btree ("start_at","id","category","venue_type","price_min_cents","price_max_cents") WHERE "events"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "events_by_province" ON "events" USING btree ("province","start_at","id","category","venue_type","price_min_cents","price_max_cents") WHERE "events"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "events_by_city" ON "events" USING btree ("city_key","start_at","id","category","venue_type","price_min_cents","price_max_cents") WHERE "events"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "events_by_business_and_end" ON "events" USING btree ("business_id","category","end_at") WHERE "events"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "events_business_id_start_at_id_index" ON "events" USING btree ("business_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "events_poster_id_index" ON "events" USING btree ("poster_id") WHERE "events"."poster_id" is not null;--> statement-breakpoint
 CREATE INDEX "collab_posts_author_id_index" ON "collab_posts" USING btree ("author_id");--> statement-breakpoint

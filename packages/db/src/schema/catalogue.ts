@@ -5,7 +5,7 @@ import {
   PRECISIONS,
   VENUE_TYPES,
 } from '@nearby/domain/vocabulary'
-import { sql } from 'drizzle-orm'
+import { type SQL, sql } from 'drizzle-orm'
 import {
   boolean,
   check,
@@ -58,6 +58,10 @@ export const businesses = pgTable(
   ],
 )
 
+/** A town's name without case, accents, spaces or punctuation. */
+export const townKey = (name: SQL) =>
+  sql`regexp_replace(lower(normalize(${name}, nfd)), '[^a-z0-9]', '', 'g')`
+
 export const events = pgTable(
   'events',
   {
@@ -71,6 +75,7 @@ export const events = pgTable(
     startAt: instant().notNull(),
     endAt: instant().notNull(),
     ...place(),
+    cityKey: text().generatedAlwaysAs(townKey(sql`city`)),
     priceMinCents: integer(),
     priceMaxCents: integer(),
     ticketUrl: text(),
@@ -90,6 +95,27 @@ export const events = pgTable(
         sql`tstzrange(${table.startAt}, ${table.endAt})`,
         sql`point(${table.lng}, ${table.lat})`,
       )
+      .where(sql`${table.status} = 'published'`),
+    // Search reads a page in order from one of these, and tests the other filters on its entries.
+    ...Object.entries({
+      events_by_start: [table.startAt],
+      events_by_province: [table.province, table.startAt],
+      events_by_city: [table.cityKey, table.startAt],
+    } as const).map(([name, [first, ...leading]]) =>
+      index(name)
+        .on(
+          first,
+          ...leading,
+          table.id,
+          table.category,
+          table.venueType,
+          table.priceMinCents,
+          table.priceMaxCents,
+        )
+        .where(sql`${table.status} = 'published'`),
+    ),
+    index('events_by_business_and_end')
+      .on(table.businessId, table.category, table.endAt)
       .where(sql`${table.status} = 'published'`),
     index().on(table.businessId, table.startAt, table.id),
     index().on(table.posterId).where(sql`${table.posterId} is not null`),

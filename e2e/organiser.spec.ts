@@ -125,6 +125,12 @@ test('an unknown town leads to the pin, and editing the address clears it', asyn
   await expect(field(page, 'Coordinates')).toHaveValue('')
   await button(page, 'Publish').click()
   await expect(field(page, 'Town').locator('..')).toContainText('place the pin by hand')
+  await page
+    .getByTestId('map')
+    .locator('canvas')
+    .click({ position: { x: 120, y: 140 } })
+  await expect(field(page, 'Coordinates')).toHaveValue(/^44\.0\d+, 12\.5\d+$/)
+  await expect(page.getByText('Not saved.')).toBeHidden()
   await fill(page, { Coordinates: '43,98 12,42' })
   await button(page, 'Publish').click()
   await expect(ownEvents(page)).toHaveCount(1)

@@ -1,7 +1,12 @@
-import { readPoint } from '@nearby/domain/typed-point'
+import type { Point } from '@nearby/domain/distance'
+import { provinceAt } from '@nearby/domain/province-at'
+import { provinceOf } from '@nearby/domain/provinces'
+import { readPoint, writePoint } from '@nearby/domain/typed-point'
 import { useEffect, useState } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { useCanDrawMap } from '@/components/map/map-frame'
+import { PinPlacer } from '@/components/map/place-map'
 import { ProvinceField } from '@/components/province-picker'
 import { Heading, Text } from '@/components/ui/text'
 import { failureOf } from '@/data/api'
@@ -47,7 +52,14 @@ export function PlaceFields({ businessId }: { businessId?: string }) {
     [form],
   )
 
-  const placed = readPoint(pin.value)
+  function placePin(point: Point) {
+    pin.onChange(writePoint(point))
+    // The pin answers a town that was not found.
+    if (form.formState.isSubmitted) void form.trigger()
+  }
+
+  const typed = readPoint(pin.value)
+  const placed = typed && provinceAt(typed) ? typed : null
   const found = city.trim() && !lookUp.error ? lookUp.data : undefined
   const [miss] = Object.values(failureOf(lookUp.error).fields ?? {})
   const note =
@@ -73,10 +85,15 @@ export function PlaceFields({ businessId }: { businessId?: string }) {
           {note}
         </Text>
       ) : null}
+      <PinPlacer
+        pin={placed ?? found ?? null}
+        near={province.value ? provinceOf(province.value).capital : null}
+        onPlace={placePin}
+      />
       <TextEntry
         name="pin"
         label={t('business.place.pin')}
-        hint={t('business.place.pinHint')}
+        hint={t(useCanDrawMap() ? 'business.place.pinHint' : 'business.place.pasteHint')}
         autoCorrect={false}
         autoCapitalize="none"
       />

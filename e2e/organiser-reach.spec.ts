@@ -1,0 +1,38 @@
+// What passes between an organiser and the public.
+import { expect, expectAccessible, test } from './support/fixtures'
+import { button, ownEvents, signInAsOwner } from './support/organiser'
+
+const chart = (page, kind) => page.getByTestId(`chart-${kind}`).filter({ visible: true })
+
+test('statistics are charts that a screen reader can read, for the business and for one event', async ({
+  page,
+  stage,
+}) => {
+  const { id: businessId } = (await signInAsOwner(page, stage)).business
+  const [first, second] = await stage.addEvents([
+    { businessId },
+    { businessId, startAt: '2027-01-16T21:00Z' },
+  ])
+  const view = ({ id: eventId }) =>
+    stage.call('POST', '/stats', { body: { kind: 'view', businessId, eventId } })
+  await stage.setNow('2026-12-20T12:00Z')
+  await view(first)
+  await stage.setNow('2027-01-09T17:00Z')
+  for (const event of [first, second, second]) await view(event)
+
+  await page.goto('/business')
+  await button(page, 'Statistics').click()
+  await expect(chart(page, 'view')).toHaveAccessibleName('Views: 3 in all. 9 January: 3')
+  await expect(chart(page, 'view').locator('rect')).toHaveCount(7)
+  await page.getByRole('tab', { name: '30 days' }).click()
+  await expect(chart(page, 'view')).toHaveAccessibleName(
+    'Views: 4 in all. 20 December: 1. 9 January: 3',
+  )
+  await expect(chart(page, 'ticket_click').locator('rect')).toHaveCount(30)
+  await expectAccessible(page)
+
+  await button(page, 'Back').click()
+  await ownEvents(page).last().click()
+  await page.getByRole('dialog').getByRole('button', { name: 'Statistics' }).click()
+  await expect(chart(page, 'view')).toHaveAccessibleName('Views: 2 in all. 9 January: 2')
+})

@@ -6,8 +6,11 @@ import { business } from './business'
 import { card } from './card'
 import { common } from './common'
 import { errors } from './errors'
+import { event } from './event'
 import { home } from './home'
 import { map } from './map'
+import { search } from './search'
+import { venue } from './venue'
 
 export type Language = 'en' | 'it'
 
@@ -19,6 +22,9 @@ const translation = (language: Language) => ({
   errors: errors[language],
   home: home[language],
   map: map[language],
+  event: event[language],
+  search: search[language],
+  venue: venue[language],
 })
 
 declare module 'i18next' {

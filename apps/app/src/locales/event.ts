@@ -1,0 +1,38 @@
+import { strings } from './strings'
+
+export const event = strings(
+  {
+    date: 'Date',
+    time: 'Time',
+    starts: 'Starts',
+    ends: 'Ends',
+    price: 'Price',
+    address: 'Address',
+    distance: 'Distance',
+    venueHint: 'Contacts and more events',
+    tickets: 'Tickets',
+    share: 'Share',
+    linkCopied: 'Link copied',
+    shareFailed: "Couldn't share the link",
+    restFailed: "Couldn't load the description and tickets",
+    example: 'Example event',
+    exampleHint: 'It is invented, to show how the app works.',
+  },
+  {
+    date: 'Data',
+    time: 'Orario',
+    starts: 'Inizio',
+    ends: 'Fine',
+    price: 'Prezzo',
+    address: 'Indirizzo',
+    distance: 'Distanza',
+    venueHint: 'Contatti e altri eventi',
+    tickets: 'Biglietti',
+    share: 'Condividi',
+    linkCopied: 'Link copiato',
+    shareFailed: 'Impossibile condividere il link',
+    restFailed: 'Impossibile caricare descrizione e biglietti',
+    example: 'Evento di esempio',
+    exampleHint: "È inventato, per mostrare come funziona l'app.",
+  },
+)

@@ -1,18 +1,21 @@
--- Tell every server where and when published events changed, so that each drops only the cached
--- day lists that could hold them. One signal a statement keeps bulk writes cheap.
+-- Tell every server where and when published events changed, so that each refreshes only the cached
+-- day lists that could hold them. One signal a statement and category keeps bulk writes cheap.
 CREATE FUNCTION signal_catalogue(
-  south float8, west float8, north float8, east float8, first_start timestamptz, last_end timestamptz
+  south float8, west float8, north float8, east float8, first_start timestamptz, last_end timestamptz,
+  category text, ids uuid[]
 ) RETURNS void LANGUAGE sql STRICT AS $$
   SELECT pg_notify('nearby', json_build_object('topic', 'catalogue', 'data', json_build_object(
     'south', south, 'west', west, 'north', north, 'east', east,
-    'fromMs', extract(epoch FROM first_start) * 1000, 'toMs', extract(epoch FROM last_end) * 1000
+    'fromMs', extract(epoch FROM first_start) * 1000, 'toMs', extract(epoch FROM last_end) * 1000,
+    'category', category, 'ids', CASE WHEN cardinality(ids) <= 100 THEN ids END
   ))::text)
 $$;
 --> statement-breakpoint
 CREATE FUNCTION signal_changed_events() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM signal_catalogue(min(lat), min(lng), max(lat), max(lng), min(start_at), max(end_at))
-  FROM changed WHERE status = 'published';
+  PERFORM signal_catalogue(min(lat), min(lng), max(lat), max(lng), min(start_at), max(end_at),
+    category, array_agg(id))
+  FROM changed WHERE status = 'published' GROUP BY category;
   RETURN NULL;
 END $$;
 --> statement-breakpoint
@@ -30,8 +33,9 @@ FOR EACH STATEMENT EXECUTE FUNCTION signal_changed_events();
 --> statement-breakpoint
 CREATE FUNCTION signal_renamed_business() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM signal_catalogue(min(lat), min(lng), max(lat), max(lng), min(start_at), max(end_at))
-  FROM events WHERE business_id = NEW.id AND status = 'published';
+  PERFORM signal_catalogue(min(lat), min(lng), max(lat), max(lng), min(start_at), max(end_at),
+    category, array_agg(id))
+  FROM events WHERE business_id = NEW.id AND status = 'published' GROUP BY category;
   RETURN NULL;
 END $$;
 --> statement-breakpoint

@@ -2,6 +2,7 @@
 import { EventEmitter, once } from 'node:events'
 import type { RoomFrame } from '@nearby/domain/contracts/chat'
 import type { Box } from '@nearby/domain/distance'
+import type { Category } from '@nearby/domain/vocabulary'
 import { sql } from 'drizzle-orm'
 import type { Db, Driver } from './driver'
 
@@ -9,7 +10,13 @@ const CHANNEL = 'nearby'
 const SETTLE_TIMEOUT_MS = 2000
 
 /** Where and when the changed events are, or were. Sent by triggers, so no writer can forget it. */
-export type CatalogueChange = Box & { fromMs: number; toMs: number }
+export type CatalogueChange = Box & {
+  fromMs: number
+  toMs: number
+  category: Category
+  /** Null when there are too many to name. */
+  ids: string[] | null
+}
 
 /** Each topic's data, which must stay under 8,000 bytes as JSON. */
 export type Topics = {

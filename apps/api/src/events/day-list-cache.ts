@@ -1,4 +1,4 @@
-// Compressed day lists, each dropped when an event changes inside its day and its area.
+// Compressed day lists, each brought up to date when an event changes inside its day and its area.
 import type { CatalogueChange, Signals } from '@nearby/db'
 import type { DayListQuery } from '@nearby/domain/contracts/day-list'
 import { dayBounds } from '@nearby/domain/day'
@@ -9,52 +9,82 @@ import type { PackedJson } from '../http/packed-json'
 
 const MAX_BYTES = 32 * 1024 * 1024
 const MAX_LISTS = 4000
+/** With more changed events than this, a list is loaded afresh. */
+const MAX_AMENDMENTS = 100
+
+type Source = {
+  load(query: DayListQuery): Promise<PackedJson>
+  amend(query: DayListQuery, old: PackedJson, changedIds: string[]): Promise<PackedJson>
+}
 
 type Entry = {
+  query: DayListQuery
   fromMs: number
   toMs: number
   area: Box | null
-  loading: Promise<PackedJson>
-  ready?: PackedJson
+  list: PackedJson | Promise<PackedJson>
+  /** Events that have changed since `list` began to load. */
+  changed: Set<string>
 }
 
-const isTouchedBy = ({ fromMs, toMs, area }: Entry, change: CatalogueChange) =>
-  change.fromMs < toMs && fromMs < change.toMs && (!area || boxesOverlap(area, change))
+const isTouchedBy = ({ query, fromMs, toMs, area }: Entry, change: CatalogueChange) =>
+  change.category === query.category &&
+  change.fromMs < toMs &&
+  fromMs < change.toMs &&
+  (!area || boxesOverlap(area, change))
 
-export function createDayListCache(
-  signals: Signals,
-  load: (query: DayListQuery) => Promise<PackedJson>,
-) {
+export function createDayListCache(signals: Signals, { load, amend }: Source) {
   const entries = new LRUCache<string, Entry>({
     max: MAX_LISTS,
     maxSize: MAX_BYTES,
-    sizeCalculation: ({ ready }, key) => key.length + (ready?.gzip.byteLength ?? 0),
+    sizeCalculation: ({ list }, key) => key.length + ('gzip' in list ? list.gzip.byteLength : 0),
   })
   signals.onGap(() => entries.clear())
   signals.on('catalogue', (change) => {
-    for (const [key, entry] of [...entries]) if (isTouchedBy(entry, change)) entries.delete(key)
+    for (const [key, entry] of [...entries]) {
+      if (!isTouchedBy(entry, change)) continue
+      for (const id of change.ids ?? []) entry.changed.add(id)
+      // A page of all Italy cannot be amended: an event that leaves it lets an unknown one in.
+      if (!change.ids || !entry.area || entry.changed.size > MAX_AMENDMENTS) entries.delete(key)
+    }
   })
 
-  function fill(key: string, query: DayListQuery): Promise<PackedJson> {
-    const loading = load(query)
+  function keep(key: string, query: DayListQuery, list: Promise<PackedJson>): Promise<PackedJson> {
     // While signals are down, nothing would tell us that a stored list had gone stale.
-    if (!signals.isLive()) return loading
+    if (!signals.isLive()) return list
     const { from, to } = dayBounds(query.day)
     const area = query.province ? provinceOf(query.province).area : null
-    const entry: Entry = { fromMs: from.getTime(), toMs: to.getTime(), area, loading }
+    const entry: Entry = {
+      query,
+      fromMs: from.getTime(),
+      toMs: to.getTime(),
+      area,
+      list,
+      changed: new Set(),
+    }
     entries.set(key, entry)
-    // A change during the load removes the entry, and then its result must not be kept.
+    // A change during the load may remove or replace the entry, and then this result is not kept.
     const stillWanted = () => entries.peek(key) === entry
-    loading.then(
-      (ready) => stillWanted() && entries.set(key, { ...entry, ready }),
+    list.then(
+      (ready) => stillWanted() && entries.set(key, { ...entry, list: ready }),
       () => stillWanted() && entries.delete(key),
     )
-    return loading
+    return list
   }
 
   /** `readQuery` runs only on a miss, so a hit pays for no validation. */
   return (key: string, readQuery: () => DayListQuery): PackedJson | Promise<PackedJson> => {
     const entry = entries.get(key)
-    return entry ? (entry.ready ?? entry.loading) : fill(key, readQuery())
+    if (entry?.changed.size === 0) return entry.list
+    if (!entry) {
+      const query = readQuery()
+      return keep(key, query, load(query))
+    }
+    const { query, list, changed } = entry
+    return keep(
+      key,
+      query,
+      Promise.resolve(list).then((old) => amend(query, old, [...changed])),
+    )
   }
 }

@@ -5,32 +5,50 @@ import type { DayList } from '@nearby/domain/contracts/event'
 import { dayBounds } from '@nearby/domain/day'
 import { provinceOf } from '@nearby/domain/provinces'
 import { clamp } from 'date-fns/clamp'
-import { and, eq } from 'drizzle-orm'
+import { and, eq, inArray } from 'drizzle-orm'
 import { selectSummaries } from './columns'
 import { isPublished, liesIn, runsDuring } from './conditions'
 import { BY_START, PAGE_PROBE, startsAfter, toPage } from './paging'
 
-export async function loadDayList(
-  db: Db,
-  { day, category, province, endsAfter, cursor }: DayListQuery,
-): Promise<DayList> {
+function listedBy({ day, category, province, endsAfter }: DayListQuery) {
   const { from, to } = dayBounds(day)
   const since = endsAfter ? clamp(endsAfter, { start: from, end: to }) : from
-  const onTheDay = and(isPublished, runsDuring(since, to), eq(events.category, category))
-  if (province) {
-    const inTheArea = and(onTheDay, liesIn(events, provinceOf(province).area))
+  const inTheArea = province ? liesIn(events, provinceOf(province).area) : undefined
+  return and(isPublished, runsDuring(since, to), eq(events.category, category), inTheArea)
+}
+
+export async function loadDayList(db: Db, query: DayListQuery): Promise<DayList> {
+  const listed = listedBy(query)
+  if (query.province)
     return {
       events: await selectSummaries(db)
-        .where(inTheArea)
+        .where(listed)
         .orderBy(...BY_START),
     }
-  }
   const [rows, total] = await Promise.all([
     selectSummaries(db)
-      .where(and(onTheDay, startsAfter(cursor)))
+      .where(and(listed, startsAfter(query.cursor)))
       .orderBy(...BY_START)
       .limit(PAGE_PROBE),
-    db.$count(events, onTheDay),
+    db.$count(events, listed),
   ])
   return { ...toPage(rows), total }
+}
+
+/** What `loadDayList` would give for a province now, reading only the events that have changed. */
+export async function amendDayList(
+  db: Db,
+  query: DayListQuery,
+  old: DayList,
+  changedIds: string[],
+): Promise<DayList> {
+  const changed = await selectSummaries(db).where(
+    and(inArray(events.id, changedIds), listedBy(query)),
+  )
+  const kept = old.events.filter(({ id }) => !changedIds.includes(id))
+  return {
+    events: [...kept, ...changed].sort((a, b) =>
+      (a.startAt === b.startAt ? a.id < b.id : a.startAt < b.startAt) ? -1 : 1,
+    ),
+  }
 }

@@ -18,12 +18,15 @@ export function packJson(value: unknown): PackedJson {
     etag,
   }
   return {
-    gzip: Bun.gzipSync(text),
+    gzip: Bun.gzipSync(text, { library: 'libdeflate', level: 4 }),
     etag,
     headers: new Headers(headers),
     gzipHeaders: new Headers({ ...headers, 'content-encoding': 'gzip' }),
   }
 }
+
+export const unpackJson = ({ gzip }: PackedJson): unknown =>
+  JSON.parse(Buffer.from(Bun.gunzipSync(gzip)).toString())
 
 export function sendPacked(
   request: Request,

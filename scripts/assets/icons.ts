@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import * as mdi from '@mdi/js'
 
 const NAMES = `
+  account-cancel-outline
   account-outline
   alert-circle-outline
   arrow-left
@@ -12,6 +13,7 @@ const NAMES = `
   calendar
   calendar-blank-outline
   calendar-star
+  chat-outline
   check
   checkbox-blank-outline
   checkbox-marked
@@ -22,8 +24,10 @@ const NAMES = `
   cloud-off-outline
   crosshairs-gps
   directions
+  dots-horizontal
   email-outline
   file-document-outline
+  flag-outline
   glass-cocktail
   handshake-outline
   heart
@@ -39,6 +43,7 @@ const NAMES = `
   pencil
   phone-outline
   plus
+  send
   share-variant-outline
   shield-lock-outline
   storefront-outline

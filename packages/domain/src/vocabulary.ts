@@ -37,6 +37,9 @@ export type CollabStatus = (typeof COLLAB_STATUSES)[number]
 export const REPORT_TARGETS = ['message', 'post', 'event'] as const
 export type ReportTarget = (typeof REPORT_TARGETS)[number]
 
+/** The reasons that the app offers. The API takes any text. */
+export const REPORT_REASONS = ['spam', 'abuse', 'illegal', 'untrue', 'other'] as const
+
 export const REPORT_STATUSES = ['open', 'resolved'] as const
 
 export const IMAGE_KINDS = ['poster', 'logo'] as const

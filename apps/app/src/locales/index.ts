@@ -4,11 +4,14 @@ import { spokenLanguages } from '@/device/languages'
 import { account } from './account'
 import { business } from './business'
 import { card } from './card'
+import { chat } from './chat'
+import { collab } from './collab'
 import { common } from './common'
 import { errors } from './errors'
 import { event } from './event'
 import { home } from './home'
 import { map } from './map'
+import { moderation } from './moderation'
 import { search } from './search'
 import { venue } from './venue'
 
@@ -18,9 +21,12 @@ const translation = (language: Language) => ({
   account: account[language],
   business: business[language],
   card: card[language],
+  chat: chat[language],
+  collab: collab[language],
   common: common[language],
   errors: errors[language],
   home: home[language],
+  moderation: moderation[language],
   map: map[language],
   event: event[language],
   search: search[language],

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { LIMITS } from '../limits'
-import { idField, orBlank, requiredText } from './fields'
+import { orBlank, requiredText } from './fields'
 
 export type ChatMessage = {
   id: string
@@ -49,16 +49,18 @@ export const clientFrame = z.discriminatedUnion('type', [
 
 export type ClientFrame = z.output<typeof clientFrame>
 
+const messageId = z.uuid('invalid_cursor')
+
 const sentAtField = z.iso
-  .datetime({ offset: true })
+  .datetime({ offset: true, error: 'invalid_cursor' })
   .refine((instant) => instant >= '1970' && instant < '2200', 'invalid_cursor')
   .transform((instant) => new Date(instant))
 
 export const historyQuery = z
   .object({
     /** A message's id, an instant, or `start`. Only an id tells apart messages of one instant. */
-    after: orBlank(z.union([idField, z.literal('start'), sentAtField], 'invalid_cursor')),
-    before: orBlank(idField),
+    after: orBlank(z.union([messageId, z.literal('start'), sentAtField], 'invalid_cursor')),
+    before: orBlank(messageId),
   })
   .refine(({ after, before }) => !(after && before), { path: ['before'], error: 'invalid' })
 

@@ -36,6 +36,18 @@ function MemberRows({ member }: { member: Member }) {
           onPress={() => router.push('/business')}
         />
 
+        <Row
+          icon="account-cancel-outline"
+          title={t('moderation.blocked.title')}
+          onPress={() => router.push('/blocked')}
+        />
+        {member.role === 'moderator' && (
+          <Row
+            icon="flag-outline"
+            title={t('moderation.queue.title')}
+            onPress={() => router.push('/review')}
+          />
+        )}
         <LegalRows />
       </View>
       <Button label={t('account.signOut')} onPress={logOut} />

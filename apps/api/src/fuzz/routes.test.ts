@@ -69,6 +69,7 @@ async function furnish() {
       token: 'abc',
     },
   }
+  await stage.call('POST', '/reports', { token, body: good })
   const ids = [
     eventId,
     draft.id,
@@ -80,7 +81,7 @@ async function furnish() {
     imageId,
     conversation.body.id ?? user.id,
   ]
-  return { token, ids, good, otherwise: { kind: ['view', 'poster'] } }
+  return { token, email: user.email, ids, good, otherwise: { kind: ['view', 'poster'] } }
 }
 
 const asPathPart = (text) => encodeURIComponent(text.toWellFormed())
@@ -111,7 +112,8 @@ const OPTIONAL_FIELDS =
   )
 
 test.each(ROUTES)('%s answers junk without a server error', async (route) => {
-  const { token, ids, good, otherwise } = await furnish()
+  const { token, email, ids, good, otherwise } = await furnish()
+  if (route.endsWith('/login')) good.email = email
   const nonsense = Object.fromEntries(
     [...Object.keys(good), ...OPTIONAL_FIELDS].map((name) => [name, [['\0']]]),
   )

@@ -1,6 +1,7 @@
 import { expect, test } from 'bun:test'
 import { LIMITS } from '@nearby/domain/limits'
 import { findPostgres, startPrivatePostgres } from '../../../scripts/private-postgres.js'
+import { joinChat } from './testing/chat-client'
 import { callerOf, eventually, openForBusiness } from './testing/over-http'
 import { startNearby } from './testing/processes'
 
@@ -18,7 +19,7 @@ test.if(programs !== undefined)(
     await using first = await starting[0]
     await using second = await starting[1]
     const calls = [callerOf(first.url), callerOf(second.url)]
-    const { publish, dayList } = await openForBusiness(first.url)
+    const { publish, dayList, token } = await openForBusiness(first.url)
     const expectListed = (count) =>
       eventually(async () => {
         for (const call of calls)
@@ -26,8 +27,16 @@ test.if(programs !== undefined)(
       })
 
     await expectListed(0)
-    await publish({}, second.url)
+    const eventId = (await publish({}, second.url)).body.id
     await expectListed(1)
+
+    // The sockets stay open, so the servers must also close them when they stop.
+    async function expectChatToCross(text) {
+      const listener = await joinChat(second.url, { eventId }, { token })
+      await (await joinChat(first.url, { eventId }, { token })).post(text)
+      expect(await listener.next()).toMatchObject({ type: 'message', text })
+    }
+    await expectChatToCross('prima')
 
     const guess = { body: { email: 'nobody@example.com', password: 'not the password' } }
     const guesses = Array.from({ length: LIMITS.failedSignInsPerMinute + 2 }, (_, n) =>
@@ -49,6 +58,7 @@ test.if(programs !== undefined)(
     await expectListed(1)
     expect((await publish()).status).toBe(201)
     await expectListed(2)
+    await expectChatToCross('dopo')
     expect([await first.stop(), await second.stop()]).toEqual([0, 0])
   },
 )

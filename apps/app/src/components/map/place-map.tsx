@@ -7,7 +7,7 @@ import { Icon } from '../ui/icon'
 import { MapFrame } from './map-frame'
 
 const PIN_SIZE = 36
-const TOWN_ZOOM = 10.5
+const AROUND_A_PLACE = { zoom: 9.5, streetZoom: 13.5 }
 const ITALY: MapCamera = { lat: 42, lng: 12.5, zoom: 4 }
 /** About a metre. */
 const rounded = (degrees: number) => Number(degrees.toFixed(5))
@@ -25,7 +25,7 @@ const markerAt = ({ lat, lng }: Point): MapMarker => ({
 
 /** A small picture of where something is. */
 export function PlaceMap({ place: { lat, lng }, label }: { place: Point; label: string }) {
-  const camera = useMemo(() => ({ lat, lng, zoom: TOWN_ZOOM }), [lat, lng])
+  const camera = useMemo(() => ({ lat, lng, ...AROUND_A_PLACE }), [lat, lng])
   return (
     <MapFrame
       still
@@ -48,7 +48,7 @@ type PinPlacerProps = {
 export function PinPlacer({ pin, near, onPlace }: PinPlacerProps) {
   const { t } = useTranslation()
   const focus = pin ?? near
-  const aim = () => (focus ? { lat: focus.lat, lng: focus.lng, zoom: TOWN_ZOOM } : ITALY)
+  const aim = () => (focus ? { lat: focus.lat, lng: focus.lng, ...AROUND_A_PLACE } : ITALY)
   const [camera, setCamera] = useState(aim)
   const tapped = useRef<Point | null>(null)
 

@@ -25,7 +25,10 @@ export default function MapboxSurface(props: SurfaceProps) {
   const [ready, setReady] = useState(false)
   const mover = useRef<Camera>(null)
   const stop = useMemo(
-    () => ({ centerCoordinate: [camera.lng, camera.lat], zoomLevel: camera.zoom }),
+    () => ({
+      centerCoordinate: [camera.lng, camera.lat],
+      zoomLevel: camera.streetZoom ?? camera.zoom,
+    }),
     [camera],
   )
   useEffect(() => void configured.then(() => setReady(true), onUnable), [onUnable])

@@ -42,6 +42,7 @@ export default function MapLibreSurface(props: SurfaceProps) {
   const container = useRef<HTMLDivElement>(null)
   const [map, setMap] = useState<MapLibre | null>(null)
   const [token, setToken] = useState<string | null>(null)
+  const zoom = token ? (camera.streetZoom ?? camera.zoom) : camera.zoom
 
   const reportTap = useEffectEvent((lat: number, lng: number) => onTap?.({ lat, lng }))
   const reportRest = useEffectEvent((shown: MapLibre) => {
@@ -87,10 +88,7 @@ export default function MapLibreSurface(props: SurfaceProps) {
     return () => opened.remove()
   }, [])
   useEffect(() => void map?.setStyle(baseStyle(palette, token)), [map, palette, token])
-  useEffect(
-    () => void map?.easeTo({ center: camera, zoom: camera.zoom, duration: 300 }),
-    [map, camera],
-  )
+  useEffect(() => void map?.easeTo({ center: camera, zoom, duration: 300 }), [map, camera, zoom])
 
   return (
     <>

@@ -6,7 +6,8 @@ import type { Palette } from '@/styles/palette'
 export const MIN_ZOOM = 4
 export const MAX_ZOOM = 17
 
-export type MapCamera = Point & { zoom: number }
+/** `streetZoom` replaces `zoom` on a map with streets. Without them a close view would be blank. */
+export type MapCamera = Point & { zoom: number; streetZoom?: number }
 export type MapViewport = { box: Box; camera: MapCamera }
 /** `view` is centred on the point. */
 export type MapMarker = Point & { key: string; view: ReactElement }

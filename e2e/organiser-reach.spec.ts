@@ -1,5 +1,5 @@
 // What passes between an organiser and the public.
-import { expect, expectAccessible, test } from './support/fixtures'
+import { expect, expectAccessible, IN_RIMINI, test } from './support/fixtures'
 import { button, ownEvents, signInAsOwner } from './support/organiser'
 
 const chart = (page, kind) => page.getByTestId(`chart-${kind}`).filter({ visible: true })
@@ -35,4 +35,30 @@ test('statistics are charts that a screen reader can read, for the business and 
   await ownEvents(page).last().click()
   await page.getByRole('dialog').getByRole('button', { name: 'Statistics' }).click()
   await expect(chart(page, 'view')).toHaveAccessibleName('Views: 2 in all. 9 January: 2')
+})
+
+test.describe('with location allowed', () => {
+  test.use(IN_RIMINI)
+
+  test("acceptance 9: Navigate opens the maps app, and the organiser's map clicks rise by one", async ({
+    page,
+    stage,
+  }) => {
+    const { read } = await signInAsOwner(page, stage)
+    const mapClicks = async () => (await read('stats')).totals.map_click
+    // The maps app is on another host, so the hand-over is recorded instead of followed.
+    await page.addInitScript(() => {
+      window.open = (url) => Object.assign(window, { handedOver: url })
+    })
+    await page.goto('/map')
+    await button(page, 'Club Molo').click()
+    await expect.poll(mapClicks).toBe(1)
+
+    await button(page, 'Navigate').click()
+    await expect.poll(mapClicks).toBe(2)
+    expect(await page.evaluate('handedOver')).toMatch(/maps\/dir.*destination=44\.06,12\.566/)
+    await page.goto('/business')
+    await button(page, 'Statistics').click()
+    await expect(chart(page, 'map_click')).toHaveAccessibleName(/^Map clicks: 2 in all/)
+  })
 })

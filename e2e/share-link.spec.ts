@@ -45,6 +45,7 @@ test('someone using the web app on a phone can reload an event', async ({
   await page.goto(stage.url)
   await cards(page).click()
   await expect(title(page)).toBeVisible()
+  await expect.poll(() => page.context().cookies()).toHaveLength(1)
   await page.reload()
   await expect(title(page)).toBeVisible()
 

@@ -9,6 +9,8 @@ const TRANSPILED = [
   '@rnmapbox',
   '@shopify',
   'color',
+  'supercluster',
+  'kdbush',
 ]
 
 const project = (platform) => ({

@@ -11,7 +11,7 @@ import { ErrorLine } from '@/components/ui/field'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
 import { errorText } from '@/locales/error-text'
-import { SPACE, TOUCH } from '@/styles/metrics'
+import { SPACE } from '@/styles/metrics'
 import type { Filters } from './use-filters'
 
 // An address can hold anything, so a picker shows a value only once its contract has read it.
@@ -20,6 +20,7 @@ export function FilterForm({ filters: { typed, faults, change } }: { filters: Fi
   const errorOf = (name: FilterName) => faults?.[name] && errorText(faults[name], 'search')
   const venueTypes = VENUE_TYPES.filter((type) => typed.venueType?.split(',').includes(type))
   const free = searchQuery.shape.free.safeParse(typed.free).data ?? false
+  const setFree = (on: boolean) => change({ free: on ? 'true' : '', priceMin: '', priceMax: '' })
   const freeError = errorOf('free')
 
   return (
@@ -97,12 +98,11 @@ export function FilterForm({ filters: { typed, faults, change } }: { filters: Fi
         ))}
       </View>
       <View style={styles.switchRow}>
-        <Text aria-hidden>{t('search.free')}</Text>
-        <Switch
-          aria-label={t('search.free')}
-          value={free}
-          onValueChange={(on) => change({ free: on ? 'true' : '', priceMin: '', priceMax: '' })}
-        />
+        {/* The switch alone is too small for a thumb. */}
+        <Text aria-hidden style={styles.switchLabel} onPress={() => setFree(!free)}>
+          {t('search.free')}
+        </Text>
+        <Switch aria-label={t('search.free')} value={free} onValueChange={setFree} />
       </View>
       {freeError ? <ErrorLine text={freeError} /> : null}
     </View>
@@ -114,10 +114,6 @@ const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
   half: { flex: 1, minWidth: 160 },
   price: { flex: 1, minWidth: 110 },
-  switchRow: {
-    minHeight: TOUCH,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  switchRow: { flexDirection: 'row', alignItems: 'center' },
+  switchLabel: { flex: 1, paddingVertical: SPACE.m },
 })

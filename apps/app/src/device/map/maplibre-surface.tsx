@@ -41,7 +41,7 @@ export default function MapLibreSurface(props: SurfaceProps) {
   const { label, camera, markers, palette, still, onRest, onTap, onUnable } = props
   const container = useRef<HTMLDivElement>(null)
   const [map, setMap] = useState<MapLibre | null>(null)
-  const [token, setToken] = useState<string | null>(null)
+  const [token, keepToken] = useState<string | null>(null)
   const zoom = token ? (camera.streetZoom ?? camera.zoom) : camera.zoom
 
   const reportTap = useEffectEvent((lat: number, lng: number) => onTap?.({ lat, lng }))
@@ -84,7 +84,7 @@ export default function MapLibreSurface(props: SurfaceProps) {
     opened.on('click', ({ lngLat }) => reportTap(lngLat.lat, lngLat.lng))
     reportRest(opened)
     setMap(opened)
-    void streetsToken.then(setToken)
+    void streetsToken.then(keepToken)
     return () => opened.remove()
   }, [])
   useEffect(() => void map?.setStyle(baseStyle(palette, token)), [map, palette, token])

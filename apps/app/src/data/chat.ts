@@ -4,6 +4,7 @@ import { useEffect, useMemo } from 'react'
 import { useStore } from 'zustand'
 import { onResume } from '@/device/foreground'
 import { createLine } from './chat-line'
+import { queryClient } from './query-client'
 import { useSession } from './session'
 
 /** A room's messages, kept current for as long as the caller is mounted. */
@@ -13,5 +14,11 @@ export function useChat({ kind, id }: Room) {
   useEffect(() => (token ? line.start(token) : undefined), [line, token])
   useEffect(() => onResume(line.wake), [line])
   useEffect(() => onlineManager.subscribe((online) => online && line.wake()), [line])
-  return { line, ...useStore(line.store) }
+  const state = useStore(line.store)
+  const gone = state.link === 'gone'
+  useEffect(() => {
+    // The screens behind this one still show the event.
+    if (gone) void queryClient.invalidateQueries()
+  }, [gone])
+  return { line, ...state }
 }

@@ -8,9 +8,9 @@ import { useOnline } from '@/data/connection'
 import { useUnsent } from '@/data/unsent-forms'
 import { isInForeground, onResume } from '@/device/foreground'
 import { GUTTER, SPACE } from '@/styles/metrics'
+import { GoneNotice } from '../gone-notice'
 import { Loaded } from '../loaded'
 import { Screen } from '../screen'
-import { Notice } from '../ui/notice'
 import { Text } from '../ui/text'
 import { Composer } from './composer'
 import { MessageList } from './message-list'
@@ -47,8 +47,7 @@ export function ChatRoom({ room, title, subject, actions, closed = false, onSeen
   if (link === 'gone')
     return (
       <Screen>
-        <Notice
-          icon="chat-outline"
+        <GoneNotice
           title={t(room.kind === 'event' ? 'common.eventGone' : 'chat.conversation.gone')}
         />
       </Screen>

@@ -1,6 +1,7 @@
 import type { EventSummary } from '@nearby/domain/contracts/event'
 import { readable } from '@nearby/domain/readable'
 import { sharePath } from '@nearby/domain/share-link'
+import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { timeText } from '@/components/event-card/wording'
@@ -25,6 +26,11 @@ export function EventPills({ event }: { event: EventSummary }) {
     <View style={styles.pills}>
       <NavigateButton to={event} businessId={event.businessId} eventId={event.id} />
       <Button icon="share-variant-outline" label={t('event.share')} onPress={share} />
+      <Button
+        icon="chat-outline"
+        label={t('chat.title')}
+        onPress={() => router.push(`/e/${event.id}/chat`)}
+      />
     </View>
   )
 }

@@ -25,6 +25,7 @@ import { openPage } from '@/device/outside'
 import { RADIUS, SPACE } from '@/styles/metrics'
 import { EventFacts, EventPlace } from './event-facts'
 import { EventPills } from './event-pills'
+import { ReportEvent } from './report-event'
 
 function EventTitle({ event }: { event: EventSummary }) {
   const { t } = useTranslation()
@@ -96,6 +97,7 @@ export default function EventScreen() {
           </Loaded>
         )}
         {event && <EventPlace event={event} />}
+        {event && <ReportEvent id={id} />}
       </Screen>
     </EventTheme>
   )

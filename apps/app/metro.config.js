@@ -7,4 +7,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 })
 
+config.resolver.resolveRequest = (context, name, platform) =>
+  name === '@babel/runtime/helpers/objectSpread2' &&
+  context.originModulePath.includes('react-native-web')
+    ? { type: 'sourceFile', filePath: require.resolve('./web/object-spread.js') }
+    : context.resolveRequest(context, name, platform)
+
 module.exports = config

@@ -5,7 +5,8 @@ import { ThemeProvider as PaperThemeProvider } from 'react-native-paper'
 import { PALETTES, type Palette } from './palette'
 import { toPaperTheme } from './paper-theme'
 
-const CategoryContext = createContext<Category>('nightlife')
+/** Provided alone, it turns our own components and leaves Paper's as they are. */
+export const CategoryContext = createContext<Category>('nightlife')
 
 export const PAPER_THEMES = {
   nightlife: toPaperTheme(PALETTES.nightlife),

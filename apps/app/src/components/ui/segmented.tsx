@@ -3,7 +3,7 @@ import { PILL_RADIUS, SPACE, TOUCH } from '@/styles/metrics'
 import { themedStyles } from '@/styles/theme'
 import { Icon, type IconName } from './icon'
 import { Text } from './text'
-import { Touchable } from './touchable'
+import { Tab } from './touchable'
 
 export type Segment<T> = { value: T; label: string; icon?: IconName; testID?: string }
 
@@ -27,13 +27,12 @@ export function Segmented<T extends string | number>({
       {segments.map((segment) => {
         const selected = segment.value === value
         return (
-          <Touchable
+          <Tab
             key={segment.value}
-            role="tab"
-            aria-selected={selected}
+            selected={selected}
             testID={segment.testID}
             style={styles.segment}
-            onPress={() => onChange(segment.value)}
+            onSelect={() => onChange(segment.value)}
           >
             <View style={[styles.face, selected && styles.selected]}>
               {segment.icon && (
@@ -43,7 +42,7 @@ export function Segmented<T extends string | number>({
                 {segment.label}
               </Text>
             </View>
-          </Touchable>
+          </Tab>
         )
       })}
     </View>

@@ -17,4 +17,25 @@ export const Touchable = ({ style, ...props }: TouchableProps) => (
   />
 )
 
+/**
+ * One of a row of tabs. A browser sends its click only after mouse and focus events of its own, so
+ * a tab answers the lifted finger; the press then serves keyboards, screen readers and phones.
+ */
+export function Tab({
+  selected,
+  onSelect,
+  ...props
+}: TouchableProps & { selected: boolean; onSelect(): void }) {
+  const select = selected ? undefined : onSelect
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      onPointerUp={({ nativeEvent }) => nativeEvent.pointerType === 'touch' && select?.()}
+      onPress={select}
+      {...props}
+    />
+  )
+}
+
 const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.45 } })

@@ -1,23 +1,39 @@
 import type { Day } from '@nearby/domain/day'
+import type { Category } from '@nearby/domain/vocabulary'
 import { memo, useDeferredValue } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { EventCard } from '@/components/event-card/event-card'
 import { SPACE } from '@/styles/metrics'
+import { CategoryContext } from '@/styles/theme'
 import type { DayRow } from './day-rows'
 import { EndedLine, FoldedLine } from './quiet-lines'
 
 type DayListRowProps = {
   row: DayRow
   day: Day
+  category: Category
   coarse: boolean
   belowTheFold: boolean
   onUnfold(): void
 }
 
 export const DayListRow = memo(function DayListRow(props: DayListRowProps) {
-  // After a switch of day the rows in sight are painted first, and the others follow.
+  // After a switch the rows in sight are painted first. The others follow, and so does their theme.
   const deferred = useDeferredValue(props)
-  const { row, day, coarse, onUnfold } = props.belowTheFold ? deferred : props
+  const { category, belowTheFold: _, ...shown } = props.belowTheFold ? deferred : props
+  return (
+    <CategoryContext value={category}>
+      <RowContent {...shown} />
+    </CategoryContext>
+  )
+})
+
+const RowContent = memo(function RowContent({
+  row,
+  day,
+  coarse,
+  onUnfold,
+}: Omit<DayListRowProps, 'category' | 'belowTheFold'>) {
   return (
     <View style={styles.row}>
       {row.kind === 'folded' ? (

@@ -1,9 +1,10 @@
 import type { Day } from '@nearby/domain/day'
 import type { Reached } from '@nearby/domain/reach'
+import type { Category } from '@nearby/domain/vocabulary'
 import { useScrollToTop } from 'expo-router'
 import { t } from 'i18next'
 import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react'
-import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native'
+import { FlatList, type ListRenderItemInfo, StyleSheet, useWindowDimensions } from 'react-native'
 import { refreshDayLists } from '@/data/day-lists'
 import { useNow } from '@/device/clock'
 import { refreshPosition } from '@/device/position'
@@ -11,12 +12,13 @@ import { PullToReload } from '@/device/pull-to-reload'
 import { GUTTER, SPACE } from '@/styles/metrics'
 import { usePalette } from '@/styles/theme'
 import { DayListRow } from './day-list-row'
-import { type DayRow, layOutDay } from './day-rows'
+import { type DayRow, layOutDay, rowsInSight } from './day-rows'
 
 type DayListProps = {
   /** Changes with the day, the category or the place. Each such list opens at its top. */
   listId: string
   day: Day
+  category: Category
   reached: Reached[] | undefined
   coarse: boolean
   header: ReactElement
@@ -24,8 +26,8 @@ type DayListProps = {
   onEndReached?(): void
 }
 
-/** As many as a phone shows at the top of a list. */
-const ROWS_IN_SIGHT = 4
+/** The header, the day strip and the tab bar take at least this much of the window. */
+const BARS_HEIGHT = 260
 
 // By position, so that a switch of day refills the cards on screen instead of mounting new ones.
 const keyOf = (_: DayRow, position: number) => String(position)
@@ -33,6 +35,7 @@ const keyOf = (_: DayRow, position: number) => String(position)
 export function DayList({
   listId,
   day,
+  category,
   reached,
   coarse,
   header,
@@ -42,6 +45,7 @@ export function DayList({
   const now = useNow()
   const { highlight, card } = usePalette()
   const list = useRef<FlatList<DayRow>>(null)
+  const scrolled = useRef(false)
   const [unfoldedList, setUnfoldedList] = useState<string | null>(null)
   const [refreshing, setRefreshing] = useState(false)
   const rows = useMemo(
@@ -49,9 +53,14 @@ export function DayList({
     [reached, now, unfoldedList, listId],
   )
 
+  const inSight = rowsInSight(rows, useWindowDimensions().height - BARS_HEIGHT)
+
   useScrollToTop(list)
   // biome-ignore lint/correctness/useExhaustiveDependencies: a new list is the reason to scroll
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listId])
+  useLayoutEffect(() => {
+    // Even a scroll to where it already is makes a browser lay the page out an extra time.
+    if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [listId])
 
   const unfold = useCallback(() => setUnfoldedList(listId), [listId])
   const renderRow = useCallback(
@@ -59,12 +68,13 @@ export function DayList({
       <DayListRow
         row={item}
         day={day}
+        category={category}
         coarse={coarse}
-        belowTheFold={index >= ROWS_IN_SIGHT}
+        belowTheFold={index >= inSight}
         onUnfold={unfold}
       />
     ),
-    [day, coarse, unfold],
+    [day, category, coarse, inSight, unfold],
   )
 
   async function refresh() {
@@ -80,12 +90,15 @@ export function DayList({
       data={rows}
       keyExtractor={keyOf}
       renderItem={renderRow}
-      initialNumToRender={ROWS_IN_SIGHT}
+      initialNumToRender={inSight}
       maxToRenderPerBatch={2}
       windowSize={3}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
+      onScroll={({ nativeEvent }) => {
+        scrolled.current = nativeEvent.contentOffset.y !== 0
+      }}
       onEndReached={onEndReached}
       refreshControl={
         <PullToReload

@@ -32,3 +32,15 @@ export function layOutDay(reached: readonly Reached[], now: number, unfolded: bo
   closeRun()
   return rows
 }
+
+const LEAST_HEIGHTS = { large: 280, row: 130, ended: 56, folded: 56 }
+
+/** How many rows can at most show in that height, at the top of the list. */
+export function rowsInSight(rows: readonly DayRow[], height: number): number {
+  let taken = 0
+  const last = rows.findIndex(({ kind }) => {
+    taken += LEAST_HEIGHTS[kind]
+    return taken >= height
+  })
+  return last === -1 ? rows.length : last + 1
+}

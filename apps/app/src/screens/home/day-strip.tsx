@@ -3,7 +3,7 @@ import { t } from 'i18next'
 import { memo } from 'react'
 import { View } from 'react-native'
 import { Text } from '@/components/ui/text'
-import { Touchable } from '@/components/ui/touchable'
+import { Tab } from '@/components/ui/touchable'
 import { Gliding } from '@/device/motion'
 import { dateText, dayOfMonth, weekdayName } from '@/locales/formats'
 import { RADIUS } from '@/styles/metrics'
@@ -28,13 +28,12 @@ const DayCell = memo(function DayCell({ day, count, isToday, selected, onChoose 
     count !== null && t('home.eventCount', { count }),
   ]
   return (
-    <Touchable
-      role="tab"
-      aria-selected={selected}
+    <Tab
+      selected={selected}
       aria-label={spoken.filter(Boolean).join(', ')}
       testID={`day-${day}`}
       style={styles.cell}
-      onPress={() => onChoose(day)}
+      onSelect={() => onChoose(day)}
     >
       <Text
         compact
@@ -60,7 +59,7 @@ const DayCell = memo(function DayCell({ day, count, isToday, selected, onChoose 
       >
         {count === null ? '\u00a0' : count || '–'}
       </Text>
-    </Touchable>
+    </Tab>
   )
 })
 

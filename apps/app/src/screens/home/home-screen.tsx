@@ -87,6 +87,7 @@ export function HomeScreen() {
           <DayList
             listId={`${day} ${category} ${viewpoint.province}`}
             day={day}
+            category={category}
             reached={reached}
             coarse={viewpoint.fix?.coarse ?? false}
             header={header}

@@ -67,7 +67,8 @@ export async function signInAs(page, { token, user }) {
 }
 
 /** The cards on the screen in front. Screens behind it stay in the page, hidden. */
-export const cards = (page) => page.getByTestId('event-card').filter({ visible: true })
+export const cards = (page) =>
+  page.locator('[data-testid=event-card]:not([aria-hidden=true] *)').filter({ visible: true })
 
 export async function expectAccessible(page) {
   // Contrast is measured on what has finished fading in.

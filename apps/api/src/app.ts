@@ -14,6 +14,7 @@ import { conversationsRouter } from './routes/conversations'
 import { dashboardRouter } from './routes/dashboard'
 import { dayListRouter } from './routes/day-list'
 import { eventsRouter } from './routes/events'
+import { favouritesRouter } from './routes/favourites'
 import { healthRouter } from './routes/health'
 import { imagesRouter } from './routes/images'
 import { mapRouter } from './routes/map'
@@ -41,6 +42,7 @@ export const createApp = (services: Services) =>
     .route('/images', imagesRouter(services))
     .route('/auth', authRouter(services))
     .route('/account', accountRouter(services))
+    .route('/favourites', favouritesRouter(services))
     .route('/events', eventsRouter(services))
     .route('/events', ownEventsRouter(services))
     .route('/businesses', venuesRouter(services))

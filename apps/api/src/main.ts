@@ -5,6 +5,7 @@ import { backupCommand, restoreCommand } from './commands/backup'
 import { demoCommand } from './commands/demo'
 import { importCommand } from './commands/import'
 import { moderatorCommand } from './commands/moderator'
+import { resetLinkCommand } from './commands/reset-link'
 import { serveCommand } from './commands/serve'
 import { SETTINGS_HELP } from './settings'
 
@@ -21,6 +22,7 @@ const program = new Command('nearby')
   .addCommand(backupCommand)
   .addCommand(restoreCommand)
   .addCommand(importCommand)
+  .addCommand(resetLinkCommand)
   .addCommand(assignCommand)
   .addCommand(moderatorCommand)
 

@@ -34,6 +34,15 @@ const environment = z.object({
     .transform((url) => new URL(url).origin)
     .optional()
     .describe('the address that people open, as in https://events.example.com'),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' })
+    .optional()
+    .describe('the mail server for password resets, as in smtps://user:password@host'),
+  MAIL_FROM: z
+    .string()
+    .includes('@', 'must hold an e-mail address')
+    .optional()
+    .describe("the sender of that mail (no-reply at PUBLIC_URL's host)"),
   TRUSTED_PROXIES: z
     .string()
     .regex(/^\d$/, 'must be the number of proxies, from 0 to 9')
@@ -90,6 +99,8 @@ export const SETTINGS_HELP = [
 export function readSettings(variables: Record<string, string | undefined>): Settings {
   const given = Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined])
   const { data, error } = environment.safeParse(Object.fromEntries(given))
+  if (data?.SMTP_URL && !data.PUBLIC_URL)
+    throw new OperatorError('SMTP_URL needs PUBLIC_URL, from which the links in e-mails are made.')
   if (data) return data
   const faults = new Set(error.issues.map(({ path, message }) => `${path.join('.')} ${message}`))
   throw new OperatorError(`${[...faults].join('; ')}.`)

@@ -34,3 +34,16 @@ self.addEventListener('fetch', (event) => {
     )
   }
 })
+
+// A reminder's tag is its event's id.
+self.addEventListener('notificationclick', (event) => {
+  const { notification } = event
+  notification.close()
+  const open = async () => {
+    const [page] = await self.clients.matchAll({ type: 'window' })
+    if (!page) return self.clients.openWindow(`/e/${notification.tag}`)
+    page.postMessage({ tapped: notification.tag })
+    return page.focus()
+  }
+  event.waitUntil(open())
+})

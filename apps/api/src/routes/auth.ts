@@ -1,11 +1,19 @@
 import { sendSignal } from '@nearby/db'
 import { sessions, users } from '@nearby/db/schema'
-import { credentials, registration, type SignedIn } from '@nearby/domain/contracts/account'
+import {
+  credentials,
+  passwordReset,
+  registration,
+  resetRequest,
+  type SignedIn,
+} from '@nearby/domain/contracts/account'
 import { LIMITS } from '@nearby/domain/limits'
 import { isAPIError } from 'better-auth/api'
 import { eq } from 'drizzle-orm'
 import { Hono } from 'hono'
 import { findMember } from '../accounts/members'
+import { redeemResetLink } from '../accounts/reset-links'
+import { resetMailer } from '../accounts/reset-mail'
 import { clientAddress } from '../http/client-address'
 import { readBody } from '../http/input'
 import { countAttempt, forgetAttempts } from '../http/rate-limit'
@@ -15,6 +23,12 @@ import type { Services } from '../services'
 
 export function authRouter(services: Services) {
   const { auth, db, now } = services
+
+  const mailResetLink = resetMailer(services)
+
+  async function limit(key: string, perMinute: number) {
+    if (!(await countAttempt(services, key, perMinute))) throw refusal(429, 'rate')
+  }
 
   async function signedIn(userId: string, headers: Headers): Promise<SignedIn> {
     const user = await findMember(db, userId)
@@ -26,15 +40,7 @@ export function authRouter(services: Services) {
   return new Hono()
     .post('/register', async (c) => {
       const { email, password, displayName } = await readBody(c, registration)
-      if (
-        !(await countAttempt(
-          services,
-          `register ${clientAddress(c)}`,
-          LIMITS.registrationsPerMinute,
-        ))
-      ) {
-        throw refusal(429, 'rate')
-      }
+      await limit(`register ${clientAddress(c)}`, LIMITS.registrationsPerMinute)
       const { headers, response } = await auth.api
         .signUpEmail({ body: { email, password, name: displayName }, returnHeaders: true })
         .catch(async (error) => {
@@ -49,8 +55,7 @@ export function authRouter(services: Services) {
       const body = await readBody(c, credentials)
       // Counted before the password is checked, so that parallel guesses cannot outrun the limit.
       const key = `login ${body.email}`
-      if (!(await countAttempt(services, key, LIMITS.failedSignInsPerMinute)))
-        throw refusal(429, 'rate')
+      await limit(key, LIMITS.failedSignInsPerMinute)
       const { headers, response } = await auth.api
         .signInEmail({ body, returnHeaders: true })
         .catch((error) => {
@@ -60,6 +65,23 @@ export function authRouter(services: Services) {
         })
       await forgetAttempts(services, key)
       return c.json(await signedIn(response.user.id, headers))
+    })
+
+    .post('/forgot-password', async (c) => {
+      const request = await readBody(c, resetRequest)
+      if (!mailResetLink) throw refusal(409, 'mail_unavailable')
+      await limit(`forgot from ${clientAddress(c)}`, LIMITS.resetRequestsPerMinute)
+      await limit(`forgot for ${request.email}`, 1)
+      // Not awaited, so that neither the answer nor its delay tells whether the account exists.
+      void mailResetLink(request)
+      return c.body(null, 204)
+    })
+
+    .post('/reset-password', async (c) => {
+      const email = await redeemResetLink(services, await readBody(c, passwordReset))
+      if (!email) throw refusal(400, 'reset_link_invalid')
+      await forgetAttempts(services, `login ${email}`)
+      return c.body(null, 204)
     })
 
     .post('/logout', membersOnly(services), async (c) => {

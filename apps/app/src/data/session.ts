@@ -64,14 +64,14 @@ export async function beginSession(
   onward?: (afterAnother: boolean) => void,
 ): Promise<void> {
   const afterAnother = lastMemberId !== undefined && lastMemberId !== session.user.id
+  const { lapsed, pending } = useSession.getState()
   if (afterAnother) await endSession()
   await Promise.all([tokenStore.write(session.token), storeMember(session.user)])
-  const { pending } = useSession.getState()
   lastMemberId = session.user.id
   useSession.setState({ session, lapsed: null, prompting: false, pending: null })
   void queryClient.invalidateQueries({ queryKey: [PRIVATE] })
   onward?.(afterAnother)
-  pending?.()
+  if (!(afterAnother && lapsed)) pending?.()
 }
 
 /** Takes a changed profile of the member who is signed in. */

@@ -23,7 +23,7 @@ type Entry = { queryKey: QueryKey; data: unknown; updatedAt: number }
 /** What each stored query takes and how new it is, by its hash. */
 const saved = new Map<string, { kind: unknown; length: number; updatedAt: number }>()
 
-function store({ queryKey, queryHash, state }: Query) {
+async function store({ queryKey, queryHash, state }: Query) {
   if (state.data === undefined || saved.get(queryHash)?.updatedAt === state.dataUpdatedAt) return
   const [kind] = queryKey
   let taken = 0
@@ -34,7 +34,7 @@ function store({ queryKey, queryHash, state }: Query) {
   const text = JSON.stringify(entry)
   saved.set(queryHash, { kind, length: text.length, updatedAt: entry.updatedAt })
   // With storage full the app still works; only the offline copy is not renewed.
-  AsyncStorage.setItem(PREFIX + queryHash, text).catch(() => saved.delete(queryHash))
+  await AsyncStorage.setItem(PREFIX + queryHash, text).catch(() => saved.delete(queryHash))
 }
 
 async function restore(key: string) {
@@ -47,16 +47,19 @@ async function restore(key: string) {
   saved.set(options.queryHash, { kind: queryKey[0], length: text.length, updatedAt })
 }
 
+let due = false
+
+/** It runs by itself shortly after each change. Call it where the app may be stopped before then. */
+export async function storeAll(): Promise<void> {
+  due = false
+  const queries = queryClient.getQueryCache().getAll()
+  await Promise.all(queries.filter(({ meta }) => meta?.stored).map(store))
+}
+
 export async function restoreQueries(): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('query:'))
   await Promise.allSettled(keys.map(restore))
-  const cache = queryClient.getQueryCache()
-  let due = false
-  const storeAll = () => {
-    due = false
-    for (const query of cache.getAll()) if (query.meta?.stored) store(query)
-  }
-  cache.subscribe((event) => {
+  queryClient.getQueryCache().subscribe((event) => {
     const { meta, queryHash } = event.query
     if (!meta?.stored) return
     if (event.type === 'removed') {

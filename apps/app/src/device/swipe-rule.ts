@@ -31,3 +31,11 @@ export function stepOfDrag(
   if (Math.abs(dx + 0.1 * speed) < 72 || !(dx < 0 ? canGoForward : canGoBack)) return null
   return dx < 0 ? 1 : -1
 }
+
+/** A row that a swipe to the left removes. `behind` shows at its right as it moves. */
+export type SwipeAwayProps = {
+  enabled: boolean
+  behind: ReactNode
+  onSwipe(): void
+  children: ReactNode
+}

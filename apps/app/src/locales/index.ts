@@ -9,6 +9,7 @@ import { collab } from './collab'
 import { common } from './common'
 import { errors } from './errors'
 import { event } from './event'
+import { favourites } from './favourites'
 import { home } from './home'
 import { map } from './map'
 import { moderation } from './moderation'
@@ -25,6 +26,7 @@ const translation = (language: Language) => ({
   collab: collab[language],
   common: common[language],
   errors: errors[language],
+  favourites: favourites[language],
   home: home[language],
   moderation: moderation[language],
   map: map[language],
@@ -44,6 +46,7 @@ export const LANGUAGE: Language =
   spokenLanguages().find((code) => code === 'en' || code === 'it') ?? 'en'
 
 export function startTranslations(): void {
+  if (i18next.isInitialized) return
   void i18next.use(initReactI18next).init({
     lng: LANGUAGE,
     resources: { [LANGUAGE]: { translation: translation(LANGUAGE) } },

@@ -43,3 +43,12 @@ export const anEvent = (changes = {}) => ({
   example: false,
   ...changes,
 })
+
+export const MEMBER = {
+  id: '3f1c9a52-8d47-4b6e-a0c3-5e2d7f9b1a64',
+  displayName: 'Giulia',
+  email: 'giulia@example.com',
+  role: 'member',
+  reminderLeadMin: 60,
+  createdAt: '2027-01-01T10:00:00.000Z',
+}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { GuestNotice } from '@/components/guest-notice'
 import { LegalRows } from '@/components/legal-rows'
+import { ReminderNote } from '@/components/reminder-note'
 import { Screen } from '@/components/screen'
 import { Button } from '@/components/ui/button'
 import { Row } from '@/components/ui/row'
@@ -27,6 +28,7 @@ function MemberRows({ member }: { member: Member }) {
       />
       {naming && <NameSheet name={member.displayName} onClose={() => setNaming(false)} />}
       <LeadTime chosen={member.reminderLeadMin} />
+      <ReminderNote />
       <View>
         {/* The member's other screens, one row each. */}
         <Row

@@ -6,6 +6,7 @@ import { declareLanguage, keepShellOffline } from '@/device/app-shell'
 import { startClock } from '@/device/clock'
 import { keepPositionFresh } from '@/device/position'
 import { LANGUAGE, startTranslations } from '@/locales'
+import { MemberSync } from './member-sync'
 import { Overlays } from './overlays'
 import { Providers } from './providers'
 
@@ -35,6 +36,7 @@ export function RootLayout() {
     <Providers>
       <Stack screenOptions={{ headerShown: false }} />
       <Overlays />
+      <MemberSync />
     </Providers>
   )
 }

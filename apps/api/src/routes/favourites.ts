@@ -1,0 +1,67 @@
+import { events, favourites, users } from '@nearby/db/schema'
+import type { EventSummary } from '@nearby/domain/contracts/event'
+import type { Favourites } from '@nearby/domain/favourites'
+import { LIMITS } from '@nearby/domain/limits'
+import { and, eq, ne, notExists } from 'drizzle-orm'
+import { Hono } from 'hono'
+import { compress } from 'hono/compress'
+import { selectSummaries } from '../events/columns'
+import { isPublic } from '../events/conditions'
+import { BY_START } from '../events/paging'
+import { readId } from '../http/input'
+import { refusal } from '../http/refusal'
+import { membersOnly } from '../middleware/members'
+import type { Services } from '../services'
+
+export function favouritesRouter(services: Services) {
+  const { db, now } = services
+  const signedIn = membersOnly(services)
+  const isSaved = and(eq(events.id, favourites.eventId), isPublic)
+
+  return new Hono()
+    .get('/', signedIn, compress(), async (c) => {
+      const own = eq(favourites.userId, c.var.member.id)
+      const [saved, gone] = await Promise.all([
+        selectSummaries(db)
+          .innerJoin(favourites, isSaved)
+          .where(own)
+          .orderBy(...BY_START),
+        db
+          .select({ id: favourites.eventId })
+          .from(favourites)
+          .where(and(own, notExists(db.select({ id: events.id }).from(events).where(isSaved))))
+          .orderBy(favourites.savedAt, favourites.eventId),
+      ])
+      return c.json({ events: saved, gone } satisfies Favourites)
+    })
+
+    .put('/:id', signedIn, async (c) => {
+      const [userId, eventId] = [c.var.member.id, readId(c)]
+      const [event] = await selectSummaries(db).where(and(eq(events.id, eventId), isPublic))
+      if (!event) throw refusal(404, 'not_found')
+      await db.transaction(async (tx) => {
+        // One save at a time for each member, so that the count holds.
+        const [user] = await tx
+          .select({ id: users.id })
+          .from(users)
+          .where(eq(users.id, userId))
+          .for('no key update')
+        if (!user) throw refusal(401, 'signed_out')
+        const others = and(eq(favourites.userId, userId), ne(favourites.eventId, eventId))
+        if ((await tx.$count(favourites, others)) >= LIMITS.favourites)
+          throw refusal(409, 'too_many_favourites')
+        await tx
+          .insert(favourites)
+          .values({ userId, eventId, savedAt: now() })
+          .onConflictDoNothing()
+      })
+      return c.json(event satisfies EventSummary)
+    })
+
+    .delete('/:id', signedIn, async (c) => {
+      await db
+        .delete(favourites)
+        .where(and(eq(favourites.userId, c.var.member.id), eq(favourites.eventId, readId(c))))
+      return c.body(null, 204)
+    })
+}

@@ -1,6 +1,7 @@
 // What passes between an organiser and the public.
-import { expect, expectAccessible, IN_RIMINI, test } from './support/fixtures'
+import { cards, expect, expectAccessible, IN_RIMINI, signInAs, test } from './support/fixtures'
 import { button, ownEvents, signInAsOwner } from './support/organiser'
+import { pendingReminders } from './support/reminders'
 
 const chart = (page, kind) => page.getByTestId(`chart-${kind}`).filter({ visible: true })
 
@@ -61,4 +62,30 @@ test.describe('with location allowed', () => {
     await button(page, 'Statistics').click()
     await expect(chart(page, 'map_click')).toHaveAccessibleName(/^Map clicks: 2 in all/)
   })
+})
+
+test('acceptance 12: those who saved a cancelled event see the badge and lose the reminder', async ({
+  page,
+  stage,
+  anotherDevice,
+}) => {
+  const { business } = await signInAsOwner(page, stage)
+  const event = await stage.addEvent({ businessId: business.id })
+  const member = await stage.addMember()
+  await stage.call('PUT', `/favourites/${event.id}`, member)
+  const phone = await anotherDevice({ baseURL: stage.url, permissions: ['notifications'] })
+  await signInAs(phone, member)
+  await phone.goto('/saved')
+  await expect.poll(() => pendingReminders(phone)).toHaveLength(1)
+
+  await page.goto('/business')
+  await ownEvents(page).click()
+  await button(page, 'Cancel event').click()
+  await expect(page.getByRole('dialog', { name: 'Cancel this event?' })).toBeVisible()
+  await button(page, 'Cancel event').click()
+  await expect(ownEvents(page)).toHaveText([/Cancelled/])
+
+  await phone.reload()
+  await expect(cards(phone)).toHaveText([/Cancelled.*Notte al Molo/])
+  await expect.poll(() => pendingReminders(phone)).toEqual([])
 })

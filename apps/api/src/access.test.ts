@@ -26,10 +26,15 @@ const POST = { type: 'wanted', role: 'dj', province: 'RN', text: 'Cercasi DJ' }
 const TABLE = [
   ['POST /auth/register', ANYONE, () => ({ body: { email: `${crypto.randomUUID()}@example.com`, password: STAGE_PASSWORD, displayName: 'Ada', acceptedTerms: true } })],
   ['POST /auth/login', ANYONE, (w) => ({ body: { email: w.owner.user.email, password: STAGE_PASSWORD } })],
+  ['POST /auth/forgot-password', Array(5).fill(409), (w) => ({ body: { email: w.owner.user.email } })],
+  ['POST /auth/reset-password', Array(5).fill(400), () => ({ body: { token: 'guessed', password: STAGE_PASSWORD } })],
   ['POST /auth/logout', MEMBERS],
   ['GET /account', MEMBERS],
   ['PATCH /account', MEMBERS, () => ({ body: { displayName: 'Ada' } })],
   ['DELETE /account', MEMBERS],
+  ['GET /favourites', MEMBERS],
+  ['PUT /favourites/:id', MEMBERS, (w) => ({ id: w.event })],
+  ['DELETE /favourites/:id', MEMBERS, (w) => ({ id: w.event })],
 
   ['POST /stats', ANYONE, (w) => ({ body: { kind: 'view', businessId: w.business, eventId: w.event, date: '2027-01-09' } })],
   ['POST /images', MEMBERS, async () => ({ query: '?kind=logo', bytes: await drawPicture({ width: 32, height: 32 }) })],

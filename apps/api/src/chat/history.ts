@@ -3,7 +3,8 @@ import { messages, users } from '@nearby/db/schema'
 import { DELETED_USER, type Room } from '@nearby/domain/chat'
 import type { ChatPage, HistoryQuery } from '@nearby/domain/contracts/chat'
 import { LIMITS } from '@nearby/domain/limits'
-import { and, asc, desc, eq, gt, lt, not, type SQLWrapper, sql } from 'drizzle-orm'
+import { and, asc, desc, eq, gt, lt, not, sql } from 'drizzle-orm'
+import { isoInstant } from '../events/columns'
 import { PAGE_PROBE } from '../events/paging'
 import { refusal } from '../http/refusal'
 import { hasBlocked } from '../moderation/blocks'
@@ -13,9 +14,6 @@ import { accessTo, inRoom } from './rooms'
 /** For a query that joins `users`, where a missing row is a deleted account. */
 export const userName = sql<string>`coalesce(${users.displayName}, ${DELETED_USER})`
 
-export const isoText = (column: SQLWrapper) =>
-  sql<string>`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-
 export const selectMessages = (db: Db) =>
   db
     .select({
@@ -24,7 +22,7 @@ export const selectMessages = (db: Db) =>
       authorId: messages.authorId,
       authorName: userName,
       text: messages.text,
-      sentAt: isoText(messages.sentAt),
+      sentAt: isoInstant(messages.sentAt),
     })
     .from(messages)
     .leftJoin(users, eq(users.id, messages.authorId))

@@ -4,7 +4,7 @@ import type { CollabPost } from '@nearby/domain/contracts/collab'
 import type { Day } from '@nearby/domain/day'
 import type { CollabStatus } from '@nearby/domain/vocabulary'
 import { and, eq, isNull, ne, not, type SQL, sql } from 'drizzle-orm'
-import { isoText } from '../chat/history'
+import { isoInstant } from '../events/columns'
 import { refusal } from '../http/refusal'
 import { blockBetween } from '../moderation/blocks'
 
@@ -26,7 +26,7 @@ export const selectPosts = (db: Db, { userId, today }: Reader, which: SQL | unde
       text: collabPosts.text,
       date: collabPosts.date,
       status: sql<CollabStatus>`case when ${isOnBoard(today)} then 'open' else 'closed' end`,
-      createdAt: isoText(collabPosts.createdAt),
+      createdAt: isoInstant(collabPosts.createdAt),
     })
     .from(collabPosts)
     .innerJoin(users, eq(users.id, collabPosts.authorId))

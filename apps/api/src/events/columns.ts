@@ -1,9 +1,9 @@
 // An event as the API tells it, computed in SQL so that a list needs no second pass.
 import type { Db } from '@nearby/db'
 import { businesses, events, images } from '@nearby/db/schema'
-import { type Column, eq, sql } from 'drizzle-orm'
+import { type Column, eq, type SQLWrapper, sql } from 'drizzle-orm'
 
-export const isoInstant = (column: Column) =>
+export const isoInstant = (column: SQLWrapper) =>
   sql<string>`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
 
 export const imageUrl = (imageId: Column) => sql<string | null>`'/images/' || ${imageId}`

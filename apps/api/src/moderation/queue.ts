@@ -4,7 +4,8 @@ import type { ReviewQueue } from '@nearby/domain/contracts/moderation'
 import { LIMITS } from '@nearby/domain/limits'
 import type { ReportTarget } from '@nearby/domain/vocabulary'
 import { eq, sql } from 'drizzle-orm'
-import { isoText, userName } from '../chat/history'
+import { userName } from '../chat/history'
+import { isoInstant } from '../events/columns'
 import { isOpenReport } from './targets'
 
 /** The items with open reports: the most reported first, and of those the longest waiting. */
@@ -39,7 +40,7 @@ export async function readQueue(db: Db): Promise<ReviewQueue> {
       hidden: sql<boolean>`${messages.hidden} is true`,
       reports: open.reporters,
       reasons: open.reasons,
-      firstReportedAt: isoText(open.since),
+      firstReportedAt: isoInstant(open.since),
     })
     .from(open)
     .leftJoin(messages, eq(messages.id, open.messageId))

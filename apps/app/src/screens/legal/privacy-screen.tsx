@@ -1,5 +1,5 @@
 import { t } from 'i18next'
-import { LegalPage, type LegalText } from './legal-page'
+import { type LegalText, Policy } from './policy'
 
 const PRIVACY: LegalText = {
   en: [
@@ -57,5 +57,5 @@ const PRIVACY: LegalText = {
 }
 
 export default function PrivacyScreen() {
-  return <LegalPage title={t('account.privacy')} text={PRIVACY} />
+  return <Policy title={t('account.privacy')} text={PRIVACY} />
 }

@@ -1,5 +1,5 @@
 import { t } from 'i18next'
-import { LegalPage, type LegalText } from './legal-page'
+import { type LegalText, Policy } from './policy'
 
 const TERMS: LegalText = {
   en: [
@@ -62,5 +62,5 @@ const TERMS: LegalText = {
 }
 
 export default function TermsScreen() {
-  return <LegalPage title={t('account.terms')} text={TERMS} />
+  return <Policy title={t('account.terms')} text={TERMS} />
 }

@@ -7,7 +7,7 @@ import { SPACE } from '@/styles/metrics'
 /** Kept out of locales/, all of which is in Home's download. */
 export type LegalText = Record<Language, [heading: string, paragraph: string][]>
 
-export const LegalPage = ({ title, text }: { title: string; text: LegalText }) => (
+export const Policy = ({ title, text }: { title: string; text: LegalText }) => (
   <Screen title={title}>
     {text[LANGUAGE].map(([heading, paragraph]) => (
       // Focusable, so that a keyboard can scroll the page.

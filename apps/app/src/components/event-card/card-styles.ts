@@ -32,6 +32,7 @@ export const useCardStyles = themedStyles(({ card, rule, live }) => ({
     rowGap: 2,
   },
   time: { paddingRight: SPACE.s, borderRightWidth: 1, borderColor: rule, flexShrink: 1 },
+  datedTime: { width: '100%' },
   distance: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 3 },
   largeHeart: { position: 'absolute', right: 0, top: LARGE_POSTER_HEIGHT },
   rowHeart: { position: 'absolute', right: 0, top: 0 },

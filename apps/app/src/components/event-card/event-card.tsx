@@ -86,7 +86,7 @@ export const EventCard = memo(function EventCard({
             {venue && ` · ${event.city}`}
           </Text>
           <View style={styles.facts}>
-            <Text variant="fact" style={styles.time}>
+            <Text variant="fact" style={listDay === null ? styles.datedTime : styles.time}>
               {time}
             </Text>
             <Text variant="fact">{price}</Text>

@@ -7,7 +7,7 @@ const TRANSPILED = [
   'standard-navigation',
   '@notifee',
   '@rnmapbox',
-  '@shopify',
+
   'color',
   'supercluster',
   'kdbush',

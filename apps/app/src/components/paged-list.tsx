@@ -1,7 +1,8 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { FlatList } from 'react-native'
-import { Loaded, LoadFailure, Spinner } from './loaded'
+import { Loaded } from './loaded'
+import { pagingProps } from './paging'
 import { CONTENT } from './screen'
 
 type PagedListProps<Item> = {
@@ -18,12 +19,6 @@ export function PagedList<Item extends { id: string }>({
   empty,
   renderItem,
 }: PagedListProps<Item>) {
-  const { hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage, error } = query
-  const footer = isFetchNextPageError ? (
-    <LoadFailure query={{ error, refetch: fetchNextPage }} />
-  ) : (
-    <Spinner />
-  )
   return (
     <FlatList
       data={query.data}
@@ -31,11 +26,8 @@ export function PagedList<Item extends { id: string }>({
       contentContainerStyle={CONTENT.padded}
       ListHeaderComponent={header}
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-      ListFooterComponent={hasNextPage ? footer : null}
       renderItem={({ item }) => renderItem(item)}
-      onEndReached={() =>
-        hasNextPage && !isFetchNextPageError && !isFetchingNextPage && fetchNextPage()
-      }
+      {...pagingProps(query)}
     />
   )
 }

@@ -21,10 +21,6 @@ export const profileQuery = {
   },
 }
 
-/** After something that may have changed the member's role. */
-export const refreshMember = (): Promise<void> =>
-  queryClient.invalidateQueries({ queryKey: profileQuery.queryKey })
-
 export async function changeProfile(change: ProfileChange): Promise<void> {
   const { data } = await api.patch<Member>('/account', change)
   await queryClient.cancelQueries({ queryKey: profileQuery.queryKey })

@@ -106,14 +106,17 @@ test.describe('with notifications allowed', () => {
       const { events } = await memberWith(page, stage, [{}])
       await page.goto('/saved')
       await expect.poll(() => reminderTimes(page)).toHaveLength(1)
+      // Asking Chromium for its notifications while one is still being shown can drop that one.
+      await page.evaluate(async () => {
+        const worker = await navigator.serviceWorker.ready
+        const show = worker.showNotification.bind(worker)
+        worker.showNotification = async (...args) => {
+          await show(...args)
+          window.shown = (await worker.getNotifications()).map(({ title }) => title)
+        }
+      })
       await context.clock.fastForward('02:00:30')
-      const shown = () =>
-        page.evaluate(async () =>
-          (await (await navigator.serviceWorker.ready).getNotifications()).map(
-            ({ title }) => title,
-          ),
-        )
-      await expect.poll(shown).toEqual(['Notte al Molo'])
+      await expect.poll(() => page.evaluate(() => window.shown)).toEqual(['Notte al Molo'])
       expect(await reminderTimes(page)).toEqual([])
 
       await context.serviceWorkers()[0].evaluate(async () => {

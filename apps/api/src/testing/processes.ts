@@ -19,12 +19,21 @@ const spawnNearby = (args: string[], variables: Variables, command = FROM_SOURCE
 /** Runs a command to its end. */
 export async function runNearby(args: string[], variables: Variables) {
   const child = spawnNearby(args, variables)
+  // Linux only. The system's own figure at exit would include this process's peak, from the fork.
+  let peakBytes = Number.NaN
+  const watching = setInterval(async () => {
+    const report = await Bun.file(`/proc/${child.pid}/status`)
+      .text()
+      .catch(() => '')
+    peakBytes = 1024 * Number(report.match(/VmHWM:\s*(\d+)/)?.[1]) || peakBytes
+  }, 50)
   const [stdout, stderr, status] = await Promise.all([
     child.stdout.text(),
     child.stderr.text(),
     child.exited,
   ])
-  return { status, stdout, stderr, peakBytes: child.resourceUsage()?.maxRSS ?? 0 }
+  clearInterval(watching)
+  return { status, stdout, stderr, peakBytes }
 }
 
 /** Starts a server and waits for its address. `await using` kills it if it is still running. */

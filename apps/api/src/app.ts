@@ -12,7 +12,7 @@ import { chatRouter } from './routes/chat'
 import { collabRouter } from './routes/collab'
 import { conversationsRouter } from './routes/conversations'
 import { dashboardRouter } from './routes/dashboard'
-import { dayListRouter } from './routes/day-list'
+import { dayListRoutes } from './routes/day-list'
 import { eventsRouter } from './routes/events'
 import { favouritesRouter } from './routes/favourites'
 import { healthRouter } from './routes/health'
@@ -29,10 +29,10 @@ import { appLinksRouter } from './web/app-links'
 import { shareLinkRouter } from './web/share-link'
 import { webAppRouter } from './web/web-app'
 
-export const createApp = (services: Services) =>
+export const createApp = (services: Services, dayLists = dayListRoutes(services)) =>
   new Hono()
-    // The busiest route comes before all middleware, so that a cached answer runs none.
-    .route('/events', dayListRouter(services))
+    // Before all middleware, so that its answers are the same as those straight from its cache.
+    .route('/events', dayLists.router)
     .use(logRequests(services), securityHeaders(services.settings), trustProxies(services.settings))
     // No cache depends on a count, so counting waits for none.
     .route('/stats', statsRouter(services))

@@ -6,13 +6,17 @@ import { type ChatSockets, chatSockets } from './chat/sockets'
 import { drain } from './http/drain'
 import { keepClearingImages } from './images/clear-unused'
 import type { Log } from './log'
+import { dayListRoutes } from './routes/day-list'
 import type { Services } from './services'
 import type { Settings } from './settings'
 
 export type ServerOptions = { database: Database; settings: Settings; log: Log; now(): Date }
 export type RunningServer = { url: string; services: Services; stop(): Promise<void> }
 
-function listen({ HOST, PORT }: Settings, app: ReturnType<typeof createApp>, chat: ChatSockets) {
+function listen(services: Services, chat: ChatSockets) {
+  const { HOST, PORT } = services.settings
+  const dayLists = dayListRoutes(services)
+  const app = createApp(services, dayLists)
   try {
     return Bun.serve({
       hostname: HOST,
@@ -22,7 +26,7 @@ function listen({ HOST, PORT }: Settings, app: ReturnType<typeof createApp>, cha
       // Longer than proxies keep a connection idle, so that none reuses one just as it closes.
       idleTimeout: 130,
       maxRequestBodySize: 2 * LIMITS.imageBytes,
-      fetch: app.fetch,
+      fetch: (request, server) => dayLists.answerFromCache(request) ?? app.fetch(request, server),
       websocket: chat.handler,
     })
   } catch (error) {
@@ -46,7 +50,7 @@ export async function startServer({
   // A backup brings the secret that signed its sessions.
   signals.on('restored', async () => Object.assign(services.auth, await createAuth(db, settings)))
   const chat = chatSockets(services)
-  const server = listen(settings, createApp(services), chat)
+  const server = listen(services, chat)
   const stopClearingImages = keepClearingImages(services)
   const stop = () => {
     stopClearingImages()

@@ -72,19 +72,23 @@ export function createDayListCache(signals: Signals, { load, amend }: Source) {
     return list
   }
 
-  /** `readQuery` runs only on a miss, so a hit pays for no validation. */
-  return (key: string, readQuery: () => DayListQuery): PackedJson | Promise<PackedJson> => {
-    const entry = entries.get(key)
-    if (entry?.changed.size === 0) return entry.list
-    if (!entry) {
-      const query = readQuery()
-      return keep(key, query, load(query))
-    }
-    const { query, list, changed } = entry
-    return keep(
-      key,
-      query,
-      Promise.resolve(list).then((old) => amend(query, old, [...changed])),
-    )
+  return {
+    /** The list under this key, if it is loaded and current. */
+    ready(key: string): PackedJson | undefined {
+      const entry = entries.get(key)
+      return entry?.changed.size === 0 && 'gzip' in entry.list ? entry.list : undefined
+    },
+
+    async read(key: string, query: DayListQuery): Promise<PackedJson> {
+      const entry = entries.get(key)
+      if (!entry) return keep(key, query, load(query))
+      const { list, changed } = entry
+      if (changed.size === 0) return list
+      return keep(
+        key,
+        query,
+        Promise.resolve(list).then((old) => amend(query, old, [...changed])),
+      )
+    },
   }
 }

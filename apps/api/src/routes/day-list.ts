@@ -7,16 +7,21 @@ import { readQuery } from '../http/input'
 import { packJson, sendPacked, unpackJson } from '../http/packed-json'
 import type { Services } from '../services'
 
-export function dayListRouter({ db, signals }: Services) {
-  const cached = createDayListCache(signals, {
+export function dayListRoutes({ db, signals }: Services) {
+  const cache = createDayListCache(signals, {
     load: async (query) => packJson(await loadDayList(db, query)),
     amend: async (query, old, ids) =>
       packJson(await amendDayList(db, query, unpackJson(old) as DayList, ids)),
   })
-  return new Hono().get('/', (c): Response | Promise<Response> => {
-    const { raw } = c.req
-    const list = cached(raw.url, () => readQuery(c, dayListQuery))
-    if (list instanceof Promise) return list.then<Response>((loaded) => sendPacked(raw, loaded))
-    return sendPacked(raw, list)
-  })
+  return {
+    router: new Hono().get('/', async (c) =>
+      sendPacked(c.req.raw, await cache.read(c.req.url, readQuery(c, dayListQuery))),
+    ),
+
+    /** Most requests are for a cached list, and routing one would cost as much as sending it. */
+    answerFromCache(request: Request): Response | undefined {
+      const list = request.method === 'GET' ? cache.ready(request.url) : undefined
+      return list && sendPacked(request, list)
+    },
+  }
 }

@@ -1,6 +1,8 @@
 // Lays out dist/, which is all that the installed `nearby` command needs besides its dependencies.
 import { cpSync, rmSync } from 'node:fs'
+import { basename, join } from 'node:path'
 import { dependencies } from '../package.json'
+import { emptyClusterArchive } from '../packages/db/src/empty-cluster'
 
 rmSync('dist', { recursive: true, force: true })
 await Bun.build({
@@ -13,4 +15,6 @@ await Bun.build({
   define: { BUNDLED_WEB_APP: '"../web"' },
 })
 cpSync('packages/db/migrations', 'dist/migrations', { recursive: true })
+const emptyCluster = await emptyClusterArchive()
+cpSync(emptyCluster, join('dist', basename(emptyCluster)))
 cpSync('apps/app/dist', 'dist/web', { recursive: true })

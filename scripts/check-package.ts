@@ -1,5 +1,6 @@
 // Installs the package outside the checkout and runs it: from `npm pack`, or from the given git URL.
 import { strict as assert } from 'node:assert'
+import { readdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { $ } from 'bun'
 import { scratchStorage, startNearby } from '../apps/api/src/testing/processes'
@@ -12,6 +13,12 @@ const gitUrl = process.argv[2]
 if (!gitUrl) await $`npm pack --loglevel=error --pack-destination ${folder}`
 await Bun.write(join(folder, 'package.json'), '{}')
 await $`npm install --no-audit --no-fund ${gitUrl ?? `./${name}-${version}.tgz`}`.cwd(folder)
+
+const installed = join(folder, 'node_modules', name, 'dist')
+assert(
+  readdirSync(installed).some((file) => file.startsWith('empty-cluster')),
+  'No empty database',
+)
 
 const command = [join(folder, 'node_modules/.bin/nearby')]
 for (const args of [['serve'], ['demo', '--memory']]) {

@@ -8,9 +8,13 @@ export const isPublished = sql`${events.status} = 'published'`
 /** Anyone may open these. Drafts and hidden events are "no longer available". */
 export const isPublic = inArray(events.status, ['published', 'cancelled'])
 
-/** Under way at some moment from `from` up to `to`. Null leaves the end open. */
-export const runsDuring = (from: Date, to: Date | null) =>
-  sql`tstzrange(${events.startAt}, ${events.endAt}) && tstzrange(${from.toISOString()}, ${to?.toISOString() ?? null})`
+const span = sql`tstzrange(${events.startAt}, ${events.endAt})`
+
+/** Under way at some moment from `from` up to `to`. */
+export const runsDuring = (from: Date, to: Date) =>
+  sql`${span} && tstzrange(${from.toISOString()}, ${to.toISOString()})`
+
+export const runsAt = (moment: Date) => sql`${span} @> ${moment.toISOString()}::timestamptz`
 
 export const liesIn = (
   { lat, lng }: { lat: Column; lng: Column },

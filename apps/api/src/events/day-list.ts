@@ -8,7 +8,7 @@ import { clamp } from 'date-fns/clamp'
 import { and, eq, inArray } from 'drizzle-orm'
 import { selectSummaries } from './columns'
 import { isPublished, liesIn, runsDuring } from './conditions'
-import { BY_START, PAGE_PROBE, startsAfter, toPage } from './paging'
+import { BY_START, firstPageOf, selectStarts, startsAfter } from './paging'
 
 function listedBy({ day, category, province, endsAfter }: DayListQuery) {
   const { from, to } = dayBounds(day)
@@ -25,14 +25,12 @@ export async function loadDayList(db: Db, query: DayListQuery): Promise<DayList>
         .where(listed)
         .orderBy(...BY_START),
     }
-  const [rows, total] = await Promise.all([
-    selectSummaries(db)
-      .where(and(listed, startsAfter(query.cursor)))
-      .orderBy(...BY_START)
-      .limit(PAGE_PROBE),
+  const starts = selectStarts(db).where(and(listed, startsAfter(query.cursor)))
+  const [page, total] = await Promise.all([
+    firstPageOf(db, starts.getSQL()),
     db.$count(events, listed),
   ])
-  return { ...toPage(rows), total }
+  return { ...page, total }
 }
 
 /** What `loadDayList` would give for a province now, reading only the events that have changed. */

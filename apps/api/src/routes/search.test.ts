@@ -71,6 +71,8 @@ test('its pages hold exactly what filtering every event gives, in order of start
     hours: fc.integer({ min: -72, max: 72 }),
     lasts: fc.constantFrom(1, 6, 120),
     category: fc.constantFrom('nightlife', 'festival'),
+    venueType: fc.constantFrom('club', 'club', 'bar', 'other'),
+    price: fc.constantFrom([null, null], [0, 500], [1000, 2000]),
     province: fc.constantFrom('RN', 'RN', 'FC'),
     status: fc.constantFrom(
       'published',
@@ -83,8 +85,10 @@ test('its pages hold exactly what filtering every event gives, in order of start
     ),
   })
   const all = await stage.addEvents(
-    fc.sample(seeds, { numRuns: 600, seed: 1 }).map(({ hours, lasts, ...seed }) => ({
+    fc.sample(seeds, { numRuns: 600, seed: 1 }).map(({ hours, lasts, price, ...seed }) => ({
       ...seed,
+      priceMinCents: price[0],
+      priceMaxCents: price[1],
       startAt: now + hours * HOUR_MS,
       endAt: now + (hours + lasts) * HOUR_MS,
     })),
@@ -97,6 +101,8 @@ test('its pages hold exactly what filtering every event gives, in order of start
       category: fc.constantFrom('nightlife', 'festival'),
       province: fc.constantFrom('RN', 'FC'),
       city: fc.constant('RIMINI'),
+      venueType: fc.constantFrom('club', 'bar,other', 'beach,club'),
+      priceMin: fc.constantFrom(0, 5, 6),
     },
     { requiredKeys: [] },
   )
@@ -109,6 +115,8 @@ test('its pages hold exactly what filtering every event gives, in order of start
         .filter((event) => Number(event.endAt) > since && event.startAt < dayBounds(to).to)
         .filter((event) => event.category === (category ?? event.category))
         .filter((event) => event.province === (province ?? event.province))
+        .filter((event) => query.venueType?.includes(event.venueType) ?? true)
+        .filter((event) => (event.priceMaxCents ?? 0) >= (query.priceMin ?? 0) * 100)
         .sort((a, b) => Number(a.startAt) - Number(b.startAt) || (a.id < b.id ? -1 : 1))
       const found = []
       for (let cursor = ''; cursor !== null; ) {
@@ -118,6 +126,6 @@ test('its pages hold exactly what filtering every event gives, in order of start
       }
       expect(found).toEqual(expected.map(({ id }) => id))
     }),
-    { seed: 1, numRuns: 30 },
+    { seed: 1, numRuns: 60 },
   )
 })

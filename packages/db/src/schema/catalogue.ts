@@ -89,31 +89,28 @@ export const events = pgTable(
     updatedAt: instant().notNull(),
   },
   (table) => [
-    index('events_by_time_and_place')
-      .using(
-        'gist',
-        sql`tstzrange(${table.startAt}, ${table.endAt})`,
-        sql`point(${table.lng}, ${table.lat})`,
-      )
-      .where(sql`${table.status} = 'published'`),
-    // Search reads a page in order from one of these, and tests the other filters on its entries.
+    // `events_by_time_and_place` is in the migrations alone, since Drizzle cannot say INCLUDE.
+    // Search reads a page in order from one of these for each category and venue type.
     ...Object.entries({
-      events_by_start: [table.startAt],
-      events_by_province: [table.province, table.startAt],
-      events_by_city: [table.cityKey, table.startAt],
+      events_by_kind: [table.category],
+      events_by_province_and_kind: [table.province, table.category],
+      events_by_city_and_kind: [table.cityKey, table.category],
     } as const).map(([name, [first, ...leading]]) =>
       index(name)
         .on(
           first,
           ...leading,
-          table.id,
-          table.category,
           table.venueType,
+          table.startAt,
+          table.id,
           table.priceMinCents,
           table.priceMaxCents,
         )
         .where(sql`${table.status} = 'published'`),
     ),
+    index('events_by_price')
+      .on(table.priceMaxCents)
+      .where(sql`${table.status} = 'published' and ${table.priceMaxCents} is not null`),
     index('events_by_business_and_end')
       .on(table.businessId, table.category, table.endAt)
       .where(sql`${table.status} = 'published'`),

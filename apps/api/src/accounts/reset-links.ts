@@ -1,7 +1,7 @@
 // One-use links that set a new password. Better Auth stores only a hash of each token.
 import { randomBytes } from 'node:crypto'
 import { sendSignal } from '@nearby/db'
-import { users, verifications } from '@nearby/db/schema'
+import { verifications } from '@nearby/db/schema'
 import type { PasswordReset } from '@nearby/domain/contracts/account'
 import { HOUR_MS } from '@nearby/domain/day'
 import { isAPIError } from 'better-auth/api'
@@ -13,17 +13,14 @@ type Keeper = Pick<Services, 'auth' | 'db'>
 /** The name under which Better Auth's `resetPassword` looks a token up. */
 const identifierOf = (token: string) => `reset-password:${token}`
 
-/** Null where the address has no account. */
-export async function issueResetLink({ auth, db }: Keeper, email: string, origin: string) {
-  const [user] = await db.select({ id: users.id }).from(users).where(eq(users.email, email))
-  if (!user) return null
+export async function issueResetLink({ auth, db }: Keeper, userId: string, origin: string) {
   // Better Auth checks the expiry against the system's clock.
   const now = new Date()
   await db.delete(verifications).where(lt(verifications.expiresAt, now))
   const token = randomBytes(24).toString('base64url')
   await (await auth.$context).internalAdapter.createVerificationValue({
     identifier: identifierOf(token),
-    value: user.id,
+    value: userId,
     expiresAt: new Date(now.getTime() + HOUR_MS),
   })
   // A fragment reaches no server, so no proxy logs it.

@@ -1,5 +1,6 @@
 import type { ResetRequest } from '@nearby/domain/contracts/account'
 import type { Services } from '../services'
+import { findAccount } from './by-email'
 import { issueResetLink } from './reset-links'
 
 // They hold nothing that a user wrote, since anyone can register someone else's address.
@@ -22,8 +23,9 @@ export function resetMailer(services: Services) {
 
   return async ({ email, language }: ResetRequest): Promise<void> => {
     try {
-      const link = await issueResetLink(services, email, PUBLIC_URL)
-      if (!link) return
+      const user = await findAccount(services.db, email)
+      if (!user) return
+      const link = await issueResetLink(services, user.id, PUBLIC_URL)
       const { createTransport } = await import('nodemailer')
       await createTransport(SMTP_URL).sendMail({ from, to: email, ...LETTERS[language](link) })
     } catch (error) {

@@ -4,21 +4,18 @@ import { restoreBackup } from '../backup/restore-backup'
 import { writeBackup } from '../backup/write-backup'
 import { type OperatorTask, runTask } from './operator-task'
 
-const backupTask: OperatorTask<string> = {
-  name: 'backup',
-  async run({ db, print }, path) {
-    print(`Saved ${await writeBackup(db, path)} rows to ${path}.`)
-    return 0
-  },
+const backupTask: OperatorTask<string> = async ({ db, print }, path) => {
+  print(`Saved ${await writeBackup(db, path)} rows to ${path}.`)
+  return 0
 }
 
-const restoreTask: OperatorTask<{ path: string; replace: boolean }> = {
-  name: 'restore',
-  async run({ db, print }, { path, replace }) {
-    await restoreBackup(db, path, { replace })
-    print(`Restored ${path}.`)
-    return 0
-  },
+const restoreTask: OperatorTask<{ path: string; replace: boolean }> = async (
+  { db, print },
+  { path, replace },
+) => {
+  await restoreBackup(db, path, { replace })
+  print(`Restored ${path}.`)
+  return 0
 }
 
 export const backupCommand = new Command('backup')

@@ -1,13 +1,6 @@
 import { resolve } from 'node:path'
 import { Command } from 'commander'
-import type { ImportRequest } from '../import/import-file'
-import { type OperatorTask, runTask } from './operator-task'
-
-export const importTask: OperatorTask<ImportRequest> = {
-  name: 'import',
-  run: async (context, request) =>
-    (await import('../import/import-file')).importFile(context, request),
-}
+import { runTask } from './operator-task'
 
 const COLUMNS_HELP = `
 Columns (* required; times are Italian unless they carry an offset):
@@ -22,6 +15,7 @@ export const importCommand = new Command('import')
   .argument('<file>', 'a UTF-8 CSV file, separated by commas or semicolons')
   .option('--dry-run', 'check the file and say what would change, saving nothing')
   .addHelpText('after', COLUMNS_HELP)
-  .action((file: string, options: { dryRun?: boolean }) =>
-    runTask(importTask, { path: resolve(file), dryRun: options.dryRun ?? false }),
-  )
+  .action(async (file: string, options: { dryRun?: boolean }) => {
+    const { importFile } = await import('../import/import-file')
+    await runTask(importFile, { path: resolve(file), dryRun: options.dryRun ?? false })
+  })

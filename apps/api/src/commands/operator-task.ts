@@ -11,18 +11,15 @@ export type TaskContext = {
   warn(line: string): void
 }
 
-/** An operator's task. Its input is plain JSON with absolute paths; it returns the exit status. */
-export type OperatorTask<Input> = {
-  name: string
-  run(context: TaskContext, input: Input): Promise<number>
-}
+/** Returns the exit status. Commands import theirs when run, so that a server never loads it. */
+export type OperatorTask<Input> = (context: TaskContext, input: Input) => Promise<number>
 
 export async function runTask<Input>(task: OperatorTask<Input>, input: Input): Promise<void> {
   const settings = readSettings(process.env)
   const { db, close } = await visitDatabase(storageOf(settings))
   try {
     const context = { db, settings, now: () => new Date(), print: console.log, warn: console.error }
-    process.exitCode = await task.run(context, input)
+    process.exitCode = await task(context, input)
   } finally {
     await close()
   }

@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import { OperatorError } from '@nearby/db'
 import { events } from '@nearby/db/schema'
 import fc from 'fast-check'
-import { importTask } from '../commands/import'
+import { importFile } from '../import/import-file'
 import { runOnStage } from '../testing/organiser'
 import { scratchStorage } from '../testing/processes'
 import { stageForFile } from '../testing/stage-for-file'
@@ -22,7 +22,7 @@ const ROW =
 /** An import may refuse a file or its rows, but only with a message meant for the operator. */
 async function importOf(content) {
   await Bun.write(path, content)
-  await runOnStage(stage, importTask, { path, dryRun: false }).catch((error) => {
+  await runOnStage(stage, importFile, { path, dryRun: false }).catch((error) => {
     if (!(error instanceof OperatorError)) throw error
   })
 }

@@ -4,11 +4,11 @@ import { join } from 'node:path'
 import { businesses, events } from '@nearby/db/schema'
 import { LIMITS } from '@nearby/domain/limits'
 import { eq } from 'drizzle-orm'
-import { importTask } from '../commands/import'
 import { selectDetails } from '../events/columns'
 import { assign, runOnStage } from '../testing/organiser'
 import { scratchStorage } from '../testing/processes'
 import { stageForFile } from '../testing/stage-for-file'
+import { importFile } from './import-file'
 
 const stage = await stageForFile()
 const scratch = await scratchStorage()
@@ -17,7 +17,7 @@ const path = join(scratch.folder, 'events.csv')
 
 async function run(content, dryRun = false) {
   await Bun.write(path, content)
-  return runOnStage(stage, importTask, { path, dryRun })
+  return runOnStage(stage, importFile, { path, dryRun })
 }
 const stored = () => selectDetails(stage.db).orderBy(events.startAt, events.title)
 
@@ -196,7 +196,7 @@ test.each([
 })
 
 test('a missing or oversized file is refused', async () => {
-  const runOn = (path) => runOnStage(stage, importTask, { path, dryRun: false })
+  const runOn = (path) => runOnStage(stage, importFile, { path, dryRun: false })
   await expect(runOn(`${path}.gone`)).rejects.toThrow('no such file')
   await Bun.write(path, '')
   truncateSync(path, LIMITS.csvBytes + 1)

@@ -8,7 +8,7 @@ import { type ImportedEvent, rowReader } from './read-row'
 import { openSheet, type Sheet } from './sheet'
 import { type Outcome, storeBatch } from './store'
 
-export type ImportRequest = { path: string; dryRun: boolean }
+type ImportRequest = { path: string; dryRun: boolean }
 
 // Small enough that a server on the same embedded database keeps answering between batches.
 const BATCH_ROWS = 500

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm'
 import { accountByEmail } from '../accounts/by-email'
 import type { TaskContext } from '../commands/operator-task'
 
-export type Appointment = { email: string; moderator: boolean }
+type Appointment = { email: string; moderator: boolean }
 
 export async function appoint({ db, print }: TaskContext, { email, moderator }: Appointment) {
   const user = await accountByEmail(db, email)

@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm'
 import { accountByEmail } from '../accounts/by-email'
 import type { TaskContext } from '../commands/operator-task'
 
-export type Assignment = { businessId: string; email: string }
+type Assignment = { businessId: string; email: string }
 
 /** Hands a business, with its events and statistics, to a member. */
 export async function assignBusiness(

@@ -1,7 +1,7 @@
 import { afterAll, expect, spyOn, test } from 'bun:test'
 import { verifications } from '@nearby/db/schema'
+import { printResetLink } from '../accounts/print-reset-link'
 import { resetMailer } from '../accounts/reset-mail'
-import { resetLinkTask } from '../commands/reset-link'
 import { readSettings } from '../settings'
 import { openMailbox } from '../testing/mailbox'
 import { STAGE_PASSWORD } from '../testing/stage'
@@ -24,7 +24,7 @@ const tokenIn = (text) => text.match(/https:\/\/events\.example\.com\/reset-pass
 
 async function printedToken(email) {
   const lines = []
-  await resetLinkTask.run({ ...stage.services, print: (line) => lines.push(line) }, { email })
+  await printResetLink({ ...stage.services, print: (line) => lines.push(line) }, email)
   return tokenIn(lines.join('\n'))
 }
 

@@ -1,6 +1,7 @@
 // An organiser on a stage, who works through the API.
-import { assignTask } from '../commands/assign'
+
 import type { OperatorTask } from '../commands/operator-task'
+import { assignBusiness } from '../organisers/assign-business'
 import { drawPicture } from './pictures'
 import type { Stage } from './stage'
 
@@ -57,8 +58,8 @@ export async function runOnStage<Input>(stage: Stage, task: OperatorTask<Input>,
     print: (line: string) => void printed.push(line),
     warn: (line: string) => void warned.push(line),
   }
-  return { status: await task.run(context, input), printed, warned }
+  return { status: await task(context, input), printed, warned }
 }
 
 export const assign = (stage: Stage, businessId: string, email: string) =>
-  runOnStage(stage, assignTask, { businessId, email })
+  runOnStage(stage, assignBusiness, { businessId, email })

@@ -26,6 +26,8 @@ export const LIMITS = {
   failedSignInsPerMinute: 10,
   registrationsPerMinute: 30,
   resetRequestsPerMinute: 10,
+  /** From one network address, which a whole festival may share behind its carrier. */
+  countsPerMinute: 6000,
   favourites: 500,
   pageSize: 50,
 } as const

@@ -1,8 +1,9 @@
 import { expect, test } from 'bun:test'
 import { statCounts } from '@nearby/db/schema'
+import { LIMITS } from '@nearby/domain/limits'
 import { stageForFile } from '../testing/stage-for-file'
 
-const stage = await stageForFile()
+const stage = await stageForFile({ TRUSTED_PROXIES: '1' })
 const post = (body) => stage.call('POST', '/stats', { body })
 const stored = () => stage.db.select().from(statCounts).orderBy(statCounts.day, statCounts.kind)
 
@@ -48,4 +49,19 @@ test('names what is missing or wrong', async () => {
     kind: 'invalid',
     businessId: 'required',
   })
+})
+
+test('one address gets its share of a minute, and takes nothing from others', async () => {
+  const body = { kind: 'map_click', businessId: (await stage.addBusiness()).id }
+  const from = async (address, body) =>
+    (await stage.call('POST', '/stats', { body, headers: { 'x-forwarded-for': address } })).status
+  stage.setNow('2027-01-09T17:05:00Z')
+  // Refused bodies count too, and cost no query.
+  for (let n = 1; n < LIMITS.countsPerMinute; n++) await from('203.0.113.7', {})
+  expect([await from('203.0.113.7', body), await from('203.0.113.7', body)]).toEqual([204, 429])
+  expect((await stored())[0].count).toBe(1)
+  // One address in 65,536 shares its counter.
+  expect([await from('203.0.113.8', body), await from('203.0.113.9', body)]).toContain(204)
+  stage.setNow('2027-01-09T17:06:00Z')
+  expect(await from('203.0.113.7', body)).toBe(204)
 })

@@ -1,15 +1,17 @@
 import { businesses, events, statCounts } from '@nearby/db/schema'
 import { statInput } from '@nearby/domain/contracts/stat'
 import { dayOf } from '@nearby/domain/day'
+import { LIMITS } from '@nearby/domain/limits'
 import { and, eq, sql } from 'drizzle-orm'
 import { Hono } from 'hono'
 import { isPublic } from '../events/conditions'
 import { readBody } from '../http/input'
+import { limitByAddress } from '../http/local-limit'
 import { refusal } from '../http/refusal'
 import type { Services } from '../services'
 
 export const statsRouter = ({ db, now }: Services) =>
-  new Hono().post('/', async (c) => {
+  new Hono().post('/', limitByAddress({ now }, LIMITS.countsPerMinute), async (c) => {
     const { kind, businessId, eventId } = await readBody(c, statInput)
     const subject = eventId
       ? sql`${events} where ${and(eq(events.id, eventId), eq(events.businessId, businessId), isPublic)}`

@@ -12,9 +12,11 @@ import { COME_BACK, createAudience, type Listener, tell, turnAway } from './audi
 import { postMessage } from './post-message'
 import { accessTo } from './rooms'
 
-const SIGN_IN_WITHIN_MS = 10_000
-/** Bun pings a socket shortly before this, and drops it unless it answers. */
-const SILENT_FOR_S = 60
+const PATIENCE = {
+  signInMs: 10_000,
+  /** Bun pings a socket shortly before this, and drops it unless it answers. */
+  silenceS: 60,
+}
 /** A reader this far behind is dropped, and catches up when it is back. */
 const UNREAD_BYTES = 1024 * 1024
 const BROKE_A_RULE = 1008
@@ -38,7 +40,7 @@ function readFrame(data: string | Buffer) {
   }
 }
 
-export function chatSockets(services: Services) {
+export function chatSockets(services: Services, patience = PATIENCE) {
   const { db, signals, log, now } = services
   const audience = createAudience(signals)
   const sockets = new Set<Socket>()
@@ -99,7 +101,7 @@ export function chatSockets(services: Services) {
 
   const handler: Bun.WebSocketHandler<SocketState> = {
     maxPayloadLength: LIMITS.frameBytes,
-    idleTimeout: SILENT_FOR_S,
+    idleTimeout: patience.silenceS,
     backpressureLimit: UNREAD_BYTES,
     closeOnBackpressureLimit: true,
     open(socket) {
@@ -107,7 +109,7 @@ export function chatSockets(services: Services) {
       sockets.add(socket)
       socket.data.deadline = setTimeout(
         () => socket.close(BROKE_A_RULE, 'silent'),
-        SIGN_IN_WITHIN_MS,
+        patience.signInMs,
       )
     },
     message(socket, data) {

@@ -2,14 +2,13 @@ import { expect, test } from 'bun:test'
 import { events, images, messages } from '@nearby/db/schema'
 import { DAY_MS } from '@nearby/domain/day'
 import { stageForFile } from '../testing/stage-for-file'
-import { addExampleAccounts, exampleEmail } from './accounts'
+import { exampleEmail } from './accounts'
 import { topUpExamples } from './top-up'
 
 const stage = await stageForFile()
 
 async function start() {
-  const accounts = await addExampleAccounts(stage.services)
-  await topUpExamples(stage.services, accounts)
+  const accounts = await topUpExamples(stage.services)
   await stage.services.signals.settled()
   return accounts
 }
@@ -46,7 +45,9 @@ test('the demo fills the week, keeps edits, adds nothing twice and follows the d
   })
 
   expect(await listOf('2027-01-18')).toEqual([])
+  expect((await stage.call('DELETE', '/account', await signIn('member'))).status).toBe(204)
   stage.setNow(stage.now().getTime() + 2 * DAY_MS)
   await start()
   expect((await listOf('2027-01-18')).length).toBeGreaterThan(1)
+  expect((await signIn('member')).user.role).toBe('member')
 }, 300_000)

@@ -6,7 +6,7 @@ import { createPostgresDatabase } from './test-database'
 
 export type Variables = Record<string, string>
 
-const FROM_SOURCE = [process.execPath, '--no-env-file', join(import.meta.dir, '../main.ts')]
+export const FROM_SOURCE = [process.execPath, '--no-env-file', join(import.meta.dir, '../main.ts')]
 
 // Nothing is inherited, so that a developer's own DATABASE_URL is never touched.
 const spawnNearby = (args: string[], variables: Variables, command = FROM_SOURCE) =>

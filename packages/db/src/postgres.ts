@@ -22,6 +22,10 @@ async function migrateOneAtATime(config: pg.ClientConfig) {
     throw new OperatorError(`Cannot connect to the database in DATABASE_URL: ${message || code}`)
   }
   try {
+    // Any other takes the migrations, and then fails on the first town with an accent.
+    const [{ server_encoding }] = (await client.query('show server_encoding')).rows
+    if (server_encoding !== 'UTF8')
+      throw new Error(`its encoding is ${server_encoding}. Create it with UTF8.`)
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK])
     await migrate(drizzle(client), MIGRATIONS)
   } catch (error) {

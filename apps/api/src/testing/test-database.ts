@@ -8,13 +8,13 @@ import { PgTable } from 'drizzle-orm/pg-core'
 const { TEST_DATABASE_URL } = process.env
 
 /** A new, empty database on the PostgreSQL server at `serverUrl`. */
-export async function createPostgresDatabase(serverUrl: string) {
+export async function createPostgresDatabase(serverUrl: string, encoding = 'UTF8') {
   const name = `nearby_test_${crypto.randomUUID().replaceAll('-', '')}`
   const run = async (statement: string) => {
     await using admin = new SQL(serverUrl, { max: 1 })
     await admin.unsafe(statement)
   }
-  await run(`create database ${name}`)
+  await run(`create database ${name} encoding '${encoding}' template template0`)
   const url = Object.assign(new URL(serverUrl), { pathname: `/${name}` }).href
   return { url, drop: () => run(`drop database ${name} with (force)`) }
 }

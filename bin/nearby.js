@@ -15,4 +15,9 @@ const args = ['--no-orphans', fileURLToPath(main), ...process.argv.slice(2)]
 const child = spawn(bun, args, { stdio: 'inherit' })
 for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM']))
   process.on(signal, () => child.kill(signal))
+// npm hands a signal only to its shell, which dies without passing it on.
+if (['npx', 'start', 'nearby'].includes(process.env.npm_lifecycle_event ?? '')) {
+  const shell = process.ppid
+  setInterval(() => process.ppid === shell || child.kill('SIGTERM'), 250)
+}
 child.on('exit', (status) => process.exit(status ?? 1))

@@ -1,5 +1,6 @@
 import { cards, expect, expectAccessible, IN_RIMINI, signInAs, test } from './support/fixtures'
-import { button, field, fill, ownEvents, signInAsOwner } from './support/organiser'
+import { button } from './support/members'
+import { field, fill, ownEvents, signInAsOwner } from './support/organiser'
 
 const TONIGHT = { Title: 'Notte Blu', 'Start time': '23:00', 'End time': '04:00' }
 
@@ -210,4 +211,24 @@ test('typing survives an expired session', async ({ page, stage }) => {
   await expect(field(page, 'Title')).toHaveValue('Notte Blu')
   await button(page, 'Publish').click()
   await expect(ownEvents(page)).toHaveText([/PublishedNotte Blu/])
+})
+
+test('an empty form marks each field that it needs', async ({ page, stage }) => {
+  await openNewEvent(page, stage)
+  await button(page, 'Publish').click()
+  await expect(page.getByText('Fill this in.')).toHaveCount(3)
+  await expect(page.getByText('Not saved. A required field is empty.')).toBeInViewport()
+})
+
+test('a link may be typed without https://', async ({ page, stage }) => {
+  const { saved } = await openNewEvent(page, stage)
+  await fill(page, { ...TONIGHT, 'Ticket link': 'at the door' })
+  await button(page, 'Publish').click()
+  await expect(field(page, 'Ticket link')).toHaveAttribute('aria-invalid', 'true')
+  await fill(page, { 'Ticket link': ' www.example.com/blu ' })
+  await button(page, 'Publish').click()
+  await expect(ownEvents(page)).toHaveCount(1)
+  const [{ id }] = await saved()
+  const { body } = await stage.call('GET', `/events/${id}`)
+  expect(body.ticketUrl).toBe('https://www.example.com/blu')
 })

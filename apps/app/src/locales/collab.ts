@@ -81,7 +81,7 @@ export const collab = strings(
     noDate: 'Nessuna data',
     dateHint: "Facoltativa. Dopo questo giorno l'annuncio lascia la bacheca.",
     publish: 'Pubblica',
-    by: 'Di',
+    by: 'Autore',
     posted: 'Inserito',
     contact: 'Contatta',
     gone: 'Questo annuncio non è più disponibile',

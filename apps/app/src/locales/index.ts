@@ -13,7 +13,9 @@ import { favourites } from './favourites'
 import { home } from './home'
 import { map } from './map'
 import { moderation } from './moderation'
+import { ownEvents } from './own-events'
 import { search } from './search'
+import { statistics } from './statistics'
 import { venue } from './venue'
 
 export type Language = 'en' | 'it'
@@ -31,7 +33,9 @@ const translation = (language: Language) => ({
   moderation: moderation[language],
   map: map[language],
   event: event[language],
+  ownEvents: ownEvents[language],
   search: search[language],
+  statistics: statistics[language],
   venue: venue[language],
 })
 

@@ -30,14 +30,12 @@ function MemberRows({ member }: { member: Member }) {
       <LeadTime chosen={member.reminderLeadMin} />
       <ReminderNote />
       <View>
-        {/* The member's other screens, one row each. */}
         <Row
           icon="calendar-star"
           title={t('business.title')}
           detail={t('business.rowDetail')}
           onPress={() => router.push('/business')}
         />
-
         <Row
           icon="account-cancel-outline"
           title={t('moderation.blocked.title')}

@@ -7,7 +7,8 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
 import { timeText } from '@/components/event-card/wording'
-import { LoadFailure, Spinner } from '@/components/loaded'
+import { Loaded } from '@/components/loaded'
+import { pagingProps } from '@/components/paging'
 import { Poster } from '@/components/poster/poster'
 import { Screen } from '@/components/screen'
 import { Button, IconButton } from '@/components/ui/button'
@@ -35,7 +36,7 @@ const STATUS_TONES: Record<EventStatus, Tone> = {
 function OwnEventRow({ event, onPress }: { event: EventSummary; onPress(): void }) {
   const { t } = useTranslation()
   const styles = useStyles()
-  const [status, time] = [t(`business.status.${event.status}`), timeText(event, null)]
+  const [status, time] = [t(`ownEvents.status.${event.status}`), timeText(event, null)]
   return (
     <Touchable
       testID="own-event"
@@ -71,29 +72,30 @@ export function Dashboard({ business }: { business: OwnBusiness }) {
   const header = (
     <View style={styles.header}>
       <View>
-        <Row title={t('business.stats.title')} onPress={() => router.push(`${path}/stats`)} />
+        <Row title={t('statistics.title')} onPress={() => router.push(`${path}/stats`)} />
         <Row title={t('business.publicPage')} onPress={() => router.push(`/v/${business.id}`)} />
         <Row title={t('business.registerAnother')} onPress={() => router.push('/business/new')} />
       </View>
       <Segmented<EventTense>
         label={t('common.tabs.events')}
-        segments={TENSES.map((value) => ({ value, label: t(`business.tense.${value}`) }))}
+        segments={TENSES.map((value) => ({ value, label: t(`ownEvents.tense.${value}`) }))}
         value={when}
         onChange={setWhen}
       />
     </View>
   )
-  const ending = query.error ? (
-    <LoadFailure query={query} title={t('common.eventsLoadFailed')} />
-  ) : query.isPending || query.hasNextPage ? (
-    <Spinner />
-  ) : query.data.length === 0 ? (
-    <Notice
-      icon="calendar-blank-outline"
-      title={t(`business.none.${when}`)}
-      text={t('business.none.text')}
-    />
-  ) : null
+  const failureTitle = t('common.eventsLoadFailed')
+  const empty = (
+    <Loaded query={query} failureTitle={failureTitle}>
+      {() => (
+        <Notice
+          icon="calendar-blank-outline"
+          title={t(`ownEvents.none.${when}`)}
+          text={t('ownEvents.none.text')}
+        />
+      )}
+    </Loaded>
+  )
 
   return (
     <Screen
@@ -109,7 +111,7 @@ export function Dashboard({ business }: { business: OwnBusiness }) {
       footer={
         <Button
           look="filled"
-          label={t('business.event.new')}
+          label={t('ownEvents.new')}
           onPress={() => router.push(`${path}/event`)}
         />
       }
@@ -120,8 +122,8 @@ export function Dashboard({ business }: { business: OwnBusiness }) {
         windowSize={7}
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
-        ListFooterComponent={ending}
-        onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+        ListEmptyComponent={empty}
+        {...pagingProps(query, failureTitle)}
       />
       {chosen && <EventActions event={chosen} onClose={() => setChosen(null)} />}
     </Screen>

@@ -49,10 +49,10 @@ export function EventActions({ event, onClose }: { event: EventSummary; onClose(
     return (
       <Confirm
         danger
-        title={t(`business.${asking}.title`)}
-        text={t(`business.${asking}.text`, { title: event.title, time: timeText(event, null) })}
-        action={t(`business.${asking}.action`)}
-        decline={t('business.keep')}
+        title={t(`ownEvents.${asking}.title`)}
+        text={t(`ownEvents.${asking}.text`, { title: event.title, time: timeText(event, null) })}
+        action={t(`ownEvents.${asking}.action`)}
+        decline={t('ownEvents.keep')}
         busy={action.isPending}
         error={error}
         onConfirm={() => run(asking)}
@@ -70,24 +70,22 @@ export function EventActions({ event, onClose }: { event: EventSummary; onClose(
       {status === 'hidden' && <Text tone="alert">{t('business.errors.event_hidden')}</Text>}
       <View>
         {(status === 'published' || status === 'cancelled') && (
-          <Row title={t('business.event.view')} onPress={closeAnd(() => openEvent(event))} />
+          <Row title={t('ownEvents.view')} onPress={closeAnd(() => openEvent(event))} />
         )}
         {(status === 'draft' || isLive) && (
-          <Row title={t('business.event.edit')} onPress={open('event?edit')} />
+          <Row title={t('ownEvents.edit')} onPress={open('event?edit')} />
         )}
         {status !== 'hidden' && (
-          <Row title={t('business.event.duplicate')} onPress={open('event?copy')} />
+          <Row title={t('ownEvents.duplicate')} onPress={open('event?copy')} />
         )}
-        {status !== 'draft' && (
-          <Row title={t('business.stats.title')} onPress={open('stats?event')} />
-        )}
+        {status !== 'draft' && <Row title={t('statistics.title')} onPress={open('stats?event')} />}
       </View>
       <OfflineBanner />
       {error ? <ErrorLine text={error} /> : null}
       {status === 'draft' && toCome && (
         <Button
           look="filled"
-          label={t('business.event.publish')}
+          label={t('ownEvents.publish')}
           busy={action.isPending}
           disabled={!online}
           onPress={() => run('publish')}
@@ -96,7 +94,7 @@ export function EventActions({ event, onClose }: { event: EventSummary; onClose(
       {ending && (
         <Button
           look="danger"
-          label={t(`business.${ending}.action`)}
+          label={t(`ownEvents.${ending}.action`)}
           disabled={!online}
           onPress={() => setAsking(ending)}
         />

@@ -58,18 +58,18 @@ function EventForm(props: EventFormProps) {
   const submits = isLive
     ? [submitAs('published', t('business.form.save'), t('business.done.save'))]
     : [
-        submitAs('draft', t('business.event.saveDraft'), t('business.done.draft')),
-        submitAs('published', t('business.event.publish'), t('business.done.publish')),
+        submitAs('draft', t('ownEvents.saveDraft'), t('business.done.draft')),
+        submitAs('published', t('ownEvents.publish'), t('business.done.publish')),
       ]
 
   return (
     <KeptForm
       name={`event:${editing ? 'edit' : 'new'}:${source?.id ?? business.id}`}
-      title={t(editing ? 'business.event.editTitle' : 'business.event.new')}
+      title={t(editing ? 'ownEvents.editTitle' : 'ownEvents.new')}
       initial={initial}
       submits={submits}
     >
-      <TextEntry name="title" label={t('business.event.title')} />
+      <TextEntry name="title" label={t('ownEvents.title')} />
       <Choice
         name="category"
         label={t('common.category.label')}
@@ -78,30 +78,30 @@ function EventForm(props: EventFormProps) {
       />
       <Choice
         name="venueType"
-        label={t('business.event.venueType')}
+        label={t('ownEvents.venueType')}
         values={VENUE_TYPES}
         labelOf={(type) => t(`common.venueType.${type}`)}
       />
       <WhenFields canRepeat={!editing} />
       <PlaceFields businessId={business.id} />
-      <Heading level={2}>{t('business.price.title')}</Heading>
+      <Heading level={2}>{t('ownEvents.price.title')}</Heading>
       <Pair>
         <TextEntry
           name="priceMin"
-          label={t('business.price.min')}
+          label={t('ownEvents.price.min')}
           inputMode="decimal"
           style={PAIR.narrow}
         />
         <TextEntry
           name="priceMax"
-          label={t('business.price.max')}
+          label={t('ownEvents.price.max')}
           inputMode="decimal"
           style={PAIR.narrow}
         />
       </Pair>
       <PriceNote />
-      <TextEntry name="ticketUrl" label={t('business.price.tickets')} {...LINK_INPUT} />
-      <Heading level={2}>{t('business.event.details')}</Heading>
+      <TextEntry name="ticketUrl" label={t('ownEvents.price.tickets')} {...LINK_INPUT} />
+      <Heading level={2}>{t('ownEvents.details')}</Heading>
       <PictureField kind="poster" />
       <TextEntry name="description" label={t('business.form.description')} multiline />
       <EventPreview business={business} />

@@ -35,7 +35,7 @@ export function PriceNote() {
   return (
     prices && (
       <Text role="status" variant="small" tone="inkSoft">
-        {t('business.price.reads', { price: priceText(prices) })}
+        {t('ownEvents.price.reads', { price: priceText(prices) })}
       </Text>
     )
   )
@@ -55,7 +55,7 @@ export function EventPreview({ business }: { business: OwnBusiness }) {
           ...prices,
           businessId: business.id,
           businessName: business.name,
-          title: values.title.trim() || t('business.event.title'),
+          title: values.title.trim() || t('ownEvents.title'),
           startAt: startAt.toISOString(),
           endAt: endAt.toISOString(),
           province: values.province ?? business.province,
@@ -66,7 +66,7 @@ export function EventPreview({ business }: { business: OwnBusiness }) {
       : null
   return (
     <>
-      <Heading level={2}>{t('business.event.preview')}</Heading>
+      <Heading level={2}>{t('ownEvents.preview')}</Heading>
       {event ? (
         <View testID="event-preview" {...INERT} style={styles.picture}>
           <CategoryTheme category={event.category}>
@@ -74,7 +74,7 @@ export function EventPreview({ business }: { business: OwnBusiness }) {
           </CategoryTheme>
         </View>
       ) : (
-        <Text tone="inkSoft">{t('business.event.previewHint')}</Text>
+        <Text tone="inkSoft">{t('ownEvents.previewHint')}</Text>
       )}
     </>
   )

@@ -1,14 +1,14 @@
 // Let a screen assume a member, and then a business that they own.
 import type { OwnBusiness } from '@nearby/domain/contracts/business-input'
 import { router, useLocalSearchParams } from 'expo-router'
-import { Fragment, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ForMembers } from '@/components/for-members'
 import { Loaded } from '@/components/loaded'
 import { Screen } from '@/components/screen'
 import { Button } from '@/components/ui/button'
 import { Notice } from '@/components/ui/notice'
 import { useOwnBusinesses } from '@/data/organiser'
-import { promptSignIn, useMember } from '@/data/session'
 
 export function Framed({ children }: { children: ReactNode }) {
   const { t } = useTranslation()
@@ -29,18 +29,10 @@ export const LoadedScreen = <T,>({ query, children }: LoadedScreenProps<T>) =>
 
 export function AsMember({ children }: { children: ReactNode }) {
   const { t } = useTranslation()
-  const member = useMember()
-  if (member) return <Fragment key={member.id}>{children}</Fragment>
   return (
-    <Framed>
-      <Notice
-        icon="account-outline"
-        title={t('business.signIn.title')}
-        text={t('business.signIn.text')}
-      >
-        <Button label={t('common.signIn.action')} onPress={() => promptSignIn()} />
-      </Notice>
-    </Framed>
+    <ForMembers title={t('business.title')} icon="calendar-star">
+      {() => children}
+    </ForMembers>
   )
 }
 

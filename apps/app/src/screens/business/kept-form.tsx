@@ -103,10 +103,12 @@ function Form<Values extends { id: string }>({
 
   // The field at fault may be out of view, so its fault is repeated beside the button.
   const fault = Object.values(errors)[0]?.message
+  const causeOf = (code: string) =>
+    code === 'required' ? t('business.form.incomplete') : errorText(code, 'business')
   const footer = (
     <>
       {typeof fault === 'string' && (
-        <ErrorLine text={t('business.form.notSaved', { cause: errorText(fault, 'business') })} />
+        <ErrorLine text={t('business.form.notSaved', { cause: causeOf(fault) })} />
       )}
       <View style={styles.buttons}>
         {submits.map((submit) => (

@@ -3,17 +3,17 @@ import { STAT_KINDS, type StatKind } from '@nearby/domain/vocabulary'
 import { useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Svg, { Rect } from 'react-native-svg'
 import { Loaded } from '@/components/loaded'
 import { Screen } from '@/components/screen'
+import { usePanelStyles } from '@/components/ui/panel'
 import { Segmented } from '@/components/ui/segmented'
 import { Heading, Text } from '@/components/ui/text'
 import { useOwnEvent, useStatistics } from '@/data/organiser'
 import { LANGUAGE } from '@/locales'
 import { dayAndMonth } from '@/locales/formats'
-import { RADIUS, SPACE } from '@/styles/metrics'
-import { themedStyles, usePalette } from '@/styles/theme'
+import { usePalette } from '@/styles/theme'
 import { AsOwner } from './gates'
 
 const PERIODS: StatPeriod[] = ['7', '30']
@@ -31,17 +31,17 @@ function DailyChart({
   statistics: Statistics
 }) {
   const { t } = useTranslation()
-  const styles = useStyles()
+  const { panel } = usePanelStyles()
   const { highlight, outline } = usePalette()
-  const name = t(`business.stats.kind.${kind}`)
+  const name = t(`statistics.kind.${kind}`)
   const peak = Math.max(...days.map((day) => day[kind]))
   const counted = days
     .filter((day) => day[kind] > 0)
     .map((day) => `${dayAndMonth(day.day, 'wide')}: ${day[kind]}`)
-  const spoken = [t('business.stats.total', { name, total: totals[kind] }), ...counted].join('. ')
+  const spoken = [t('statistics.total', { name, total: totals[kind] }), ...counted].join('. ')
   const slot = 100 / days.length
   return (
-    <View accessible role="img" aria-label={spoken} testID={`chart-${kind}`} style={styles.chart}>
+    <View accessible role="img" aria-label={spoken} testID={`chart-${kind}`} style={panel}>
       <View style={styles.ends}>
         <Text variant="strong">{name}</Text>
         <Text variant="headline">{figure(totals[kind])}</Text>
@@ -67,10 +67,10 @@ function DailyChart({
           {days[0] && dayAndMonth(days[0].day)}
         </Text>
         <Text variant="fact" tone="inkSoft">
-          {peak > 0 && t('business.stats.peak', { peak: figure(peak) })}
+          {peak > 0 && t('statistics.peak', { peak: figure(peak) })}
         </Text>
         <Text variant="fact" tone="inkSoft">
-          {t('business.stats.today')}
+          {t('statistics.today')}
         </Text>
       </View>
     </View>
@@ -83,13 +83,13 @@ function Charts({ businessId, name }: { businessId: string; name: string }) {
   const [period, setPeriod] = useState<StatPeriod>('7')
   const event = useOwnEvent(eventId)
   return (
-    <Screen title={t('business.stats.title')}>
+    <Screen title={t('statistics.title')}>
       <Heading level={2}>{eventId ? (event.data?.title ?? '…') : name}</Heading>
       <Segmented<StatPeriod>
-        label={t('business.stats.period')}
+        label={t('statistics.period')}
         segments={PERIODS.map((value) => ({
           value,
-          label: t('business.stats.days', { days: value }),
+          label: t('statistics.days', { days: value }),
         }))}
         value={period}
         onChange={setPeriod}
@@ -100,7 +100,7 @@ function Charts({ businessId, name }: { businessId: string; name: string }) {
         }
       </Loaded>
       <Text variant="small" tone="inkSoft">
-        {t('business.stats.note')}
+        {t('statistics.note')}
       </Text>
     </Screen>
   )
@@ -110,19 +110,11 @@ export default function StatisticsScreen() {
   return <AsOwner>{({ id, name }) => <Charts businessId={id} name={name} />}</AsOwner>
 }
 
-const useStyles = themedStyles(({ card, rule }) => ({
-  chart: {
-    gap: SPACE.s,
-    padding: SPACE.l,
-    borderRadius: RADIUS,
-    borderWidth: 1,
-    borderColor: rule,
-    backgroundColor: card,
-  },
+const styles = StyleSheet.create({
   ends: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
   },
-}))
+})

@@ -21,8 +21,8 @@ function RepeatFields({ first }: { first: Day }) {
   return (
     <>
       <DateField
-        label={t('business.when.addDates')}
-        placeholder={t('business.when.addDatesHint')}
+        label={t('ownEvents.when.addDates')}
+        placeholder={t('ownEvents.when.addDatesHint')}
         earliest={first}
         value={null}
         error={added.error}
@@ -44,13 +44,13 @@ function RepeatFields({ first }: { first: Day }) {
       <DateField
         {...until}
         optional
-        label={t('business.when.weekly')}
-        placeholder={t('business.when.never')}
+        label={t('ownEvents.when.weekly')}
+        placeholder={t('ownEvents.when.never')}
         earliest={first}
       />
       {days.length > 1 && (
         <Text role="status" variant="small" tone="inkSoft">
-          {t('business.when.dates', {
+          {t('ownEvents.when.dates', {
             total: days.length,
             first: dateText(days[0] ?? first),
             last: dateText(days.at(-1) ?? first),
@@ -80,27 +80,27 @@ export function WhenFields({ canRepeat }: { canRepeat: boolean }) {
 
   return (
     <>
-      <Heading level={2}>{t('business.when.title')}</Heading>
+      <Heading level={2}>{t('ownEvents.when.title')}</Heading>
       <Pair>
         <DateField
-          label={t('business.when.startDay')}
+          label={t('ownEvents.when.startDay')}
           value={start.value}
           style={PAIR.wide}
           onChange={(day) => day && setDays(movedTo(form.getValues(), day))}
         />
-        <TextEntry name="startAt" label={t('business.when.startAt')} {...TIME_INPUT} />
+        <TextEntry name="startAt" label={t('ownEvents.when.startAt')} {...TIME_INPUT} />
       </Pair>
       <Pair>
         <DateField
           optional
-          label={t('business.when.endDay')}
-          placeholder={t(overnight ? 'business.when.nextMorning' : 'business.when.sameDay')}
+          label={t('ownEvents.when.endDay')}
+          placeholder={t(overnight ? 'ownEvents.when.nextMorning' : 'ownEvents.when.sameDay')}
           value={end.value}
           earliest={start.value}
           style={PAIR.wide}
           onChange={(endDay) => setDays({ startDay: start.value, endDay })}
         />
-        <TextEntry name="endAt" label={t('business.when.endAt')} {...TIME_INPUT} />
+        <TextEntry name="endAt" label={t('ownEvents.when.endAt')} {...TIME_INPUT} />
       </Pair>
       {canRepeat && <RepeatFields first={start.value} />}
     </>

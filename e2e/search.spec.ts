@@ -1,5 +1,5 @@
-import { button } from './support/discovery'
 import { cards, expect, expectAccessible, IN_RIMINI, test } from './support/fixtures'
+import { button } from './support/members'
 
 test.use(IN_RIMINI)
 
@@ -97,4 +97,26 @@ test('opens filled in, retries a failure, and loads the next page at the end', a
     await cards(page).last().scrollIntoViewIfNeeded()
     await expect(page.getByText('Notte 54').last()).toBeVisible({ timeout: 300 })
   }).toPass()
+})
+
+test('the province list scrolls and puts names’ starts first, and the calendar reaches next year', async ({
+  page,
+}) => {
+  await page.goto('/search')
+  await button(page, 'Province: All Italy').click()
+  await button(page, 'Ancona (AN)').hover()
+  await page.mouse.wheel(0, 10_000)
+  await expect(button(page, 'Viterbo (VT)')).toBeInViewport()
+  await page.getByLabel('Find a province').fill('ri')
+  const rows = page.getByRole('dialog').getByRole('button', { name: '(' })
+  await expect(rows.nth(1)).toHaveText('Rimini (RN)')
+  await rows.nth(1).click()
+
+  await button(page, 'To: Any date').click()
+  await button(page, 'January 2027').click()
+  await expect(page.getByRole('button', { name: /^\d{4}$/ })).toHaveText(['2026', '2027', '2028'])
+  await button(page, '2028').click()
+  await page.getByTestId('react-native-paper-dates-day-2028-0-5').click()
+  await button(page, 'Save').click()
+  await expect(page).toHaveURL('/search?to=2028-01-05&province=RN')
 })

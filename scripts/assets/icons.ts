@@ -37,6 +37,7 @@ const NAMES = `
   map-marker-outline
   map-outline
   menu-down
+  menu-up
   minus
   music
   near-me

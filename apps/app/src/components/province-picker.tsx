@@ -2,7 +2,7 @@ import { foldName } from '@nearby/domain/fold'
 import { PROVINCES, type Province, provinceOf } from '@nearby/domain/provinces'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 import { GUTTER, SPACE } from '@/styles/metrics'
 import type { FieldProps } from './ui/field'
 import { PickerField } from './ui/picker-field'
@@ -14,14 +14,15 @@ import { TextField } from './ui/text-field'
 /** `Rimini (RN)`. */
 export const provinceText = (code: string): string => `${provinceOf(code).name} (${code})`
 
-/** By name, capital or code, in any case and without accents. A matching code comes first. */
+/** By code, then by a name's start, then anywhere in a name or a capital. Case and accents aside. */
 function provincesMatching(typed: string): Province[] {
   const wanted = foldName(typed)
-  const hasCode = ({ code }: Province) => Number(code.toLowerCase() === wanted)
+  const rank = ({ code, name }: Province) =>
+    code.toLowerCase() === wanted ? 2 : Number(foldName(name).startsWith(wanted))
   return PROVINCES.filter(
     (province) =>
-      hasCode(province) || foldName(`${province.name} ${province.capital.name}`).includes(wanted),
-  ).sort((a, b) => hasCode(b) - hasCode(a) || (foldName(a.name) < foldName(b.name) ? -1 : 1))
+      rank(province) || foldName(`${province.name} ${province.capital.name}`).includes(wanted),
+  ).sort((a, b) => rank(b) - rank(a) || (foldName(a.name) < foldName(b.name) ? -1 : 1))
 }
 
 type ProvincePickerProps = {
@@ -48,18 +49,19 @@ export function ProvincePicker({ title, value, onPick, onClose, leading }: Provi
         onChangeText={setTyped}
         onSubmitEditing={() => typed && matches[0] && onPick(matches[0].code)}
       />
-      <FlatList
-        data={matches}
-        initialNumToRender={16}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.padded}
-        keyExtractor={({ code }) => code}
-        ListHeaderComponent={typed ? null : leading}
-        ListEmptyComponent={<Text tone="inkSoft">{t('common.province.none')}</Text>}
-        renderItem={({ item: { code } }) => (
-          <Row title={provinceText(code)} selected={code === value} onPress={() => onPick(code)} />
-        )}
-      />
+      {/* On the web a FlatList would not scroll here when the field stands in another list. */}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.padded}>
+        {typed ? null : leading}
+        {matches.map(({ code }) => (
+          <Row
+            key={code}
+            title={provinceText(code)}
+            selected={code === value}
+            onPress={() => onPick(code)}
+          />
+        ))}
+        {matches.length === 0 && <Text tone="inkSoft">{t('common.province.none')}</Text>}
+      </ScrollView>
     </Sheet>
   )
 }

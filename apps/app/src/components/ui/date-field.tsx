@@ -13,6 +13,13 @@ registerTranslation(LOCALE, LANGUAGE === 'it' ? it : enGB)
 // The calendar works in the phone's zone, so a day passes through it as that zone's midnight.
 const toLocalDate = (day: Day) => new Date(`${day}T00:00`)
 
+/** The calendar would list four centuries. Nothing is planned more than a year ahead. */
+function yearsAround(value: Day | null) {
+  const thisYear = new Date().getFullYear()
+  const chosen = value ? toLocalDate(value).getFullYear() : thisYear
+  return { startYear: Math.min(chosen, thisYear - 1), endYear: Math.max(chosen, thisYear + 1) }
+}
+
 type DateFieldProps = FieldProps & {
   value: Day | null
   onChange(day: Day | null): void
@@ -49,6 +56,7 @@ export function DateField({
           locale={LOCALE}
           label={field.label}
           startWeekOnMonday
+          {...yearsAround(value)}
           date={value ? toLocalDate(value) : undefined}
           validRange={earliest ? { startDate: toLocalDate(earliest) } : undefined}
           onConfirm={choose}

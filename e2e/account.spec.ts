@@ -65,6 +65,21 @@ test.describe('a session that the server has ended', () => {
     await expectAccessible(page)
   })
 
+  test('puts an open question aside until the member is back', async ({ page, stage }) => {
+    const member = await stage.addMember()
+    await signInAs(page, member)
+    const profile = page.waitForResponse('/account')
+    await page.goto('/me')
+    await profile
+    await button(page, 'Delete account').click()
+    await stage.call('POST', '/auth/logout', member)
+    await button(page, 'Delete for good').click()
+    await button(page, 'Sign in').click()
+    await field(page, 'Password').click()
+    await typeCredentials(page, member.user.email)
+    await expect(button(page, 'Delete for good')).toBeVisible()
+  })
+
   test('shows nothing of it to someone else who signs in', async ({ page, stage }) => {
     await typeANameAndLapse(page, stage)
     const next = await stage.addMember({ displayName: 'Luca' })

@@ -2,12 +2,11 @@
 import type { Target } from '@nearby/domain/contracts/moderation'
 import { LIMITS } from '@nearby/domain/limits'
 import { REPORT_REASONS } from '@nearby/domain/vocabulary'
-import { useIsFocused } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { sendReport, setBarred } from '@/data/moderation'
-import { useSession } from '@/data/session'
+import { useMember } from '@/data/session'
 import { Button } from './ui/button'
 import { Choices } from './ui/choices'
 import { Confirm } from './ui/confirm'
@@ -31,9 +30,7 @@ export function ReportSheet({ target, onClose }: { target: Target; onClose(): vo
     showToast(t('moderation.report.sent'))
     onClose()
   })
-  // A sheet would cover the sign-in screen, so it steps aside and keeps its text.
-  const signedIn = useSession(({ session }) => session !== null)
-  if (!useIsFocused() || !signedIn) return null
+  if (!useMember()) return null
   return (
     <Sheet title={t(`moderation.report.${target.targetType}`)} onClose={onClose}>
       <Choices

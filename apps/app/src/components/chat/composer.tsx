@@ -7,10 +7,11 @@ import { useOnline } from '@/data/connection'
 import type { Unsent } from '@/data/unsent-forms'
 import { errorText } from '@/locales/error-text'
 import { SPACE, TOUCH } from '@/styles/metrics'
-import { themedStyles, usePalette } from '@/styles/theme'
+import { themedStyles } from '@/styles/theme'
 import { IconButton } from '../ui/button'
 import { ErrorLine, useFieldStyles } from '../ui/field'
 import { FACES, Text } from '../ui/text'
+import { useInputColours } from '../ui/text-field'
 
 const COUNT_FROM = LIMITS.messageLength - 100
 
@@ -21,7 +22,7 @@ export function Composer({ unsent, post }: ComposerProps) {
   const { t } = useTranslation()
   const styles = useStyles()
   const { box, refused } = useFieldStyles()
-  const { inkSoft, highlight, dark } = usePalette()
+  const colours = useInputColours()
   const [text, setText] = useState(unsent.earlier?.values ?? '')
   const [sending, setSending] = useState(false)
   const [refusal, setRefusal] = useState<string | null>(null)
@@ -51,9 +52,7 @@ export function Composer({ unsent, post }: ComposerProps) {
           aria-label={t('chat.message')}
           aria-invalid={refusal !== null}
           placeholder={t('chat.message')}
-          placeholderTextColor={inkSoft}
-          selectionColor={highlight}
-          keyboardAppearance={dark ? 'dark' : 'light'}
+          {...colours}
           enterKeyHint="send"
           submitBehavior="submit"
           value={text}

@@ -51,8 +51,8 @@ export function MapFrame({ style, camera, onRest, ...surface }: MapFrameProps) {
       </Suspense>
       {!surface.still && (
         <View style={styles.zoom}>
-          <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => zoomBy(1)} />
-          <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => zoomBy(-1)} />
+          <IconButton repeats icon="plus" label={t('map.zoomIn')} onPress={() => zoomBy(1)} />
+          <IconButton repeats icon="minus" label={t('map.zoomOut')} onPress={() => zoomBy(-1)} />
         </View>
       )}
     </View>

@@ -13,6 +13,7 @@ type ConfirmProps = {
   danger?: boolean
   busy?: boolean
   error?: string
+  forSigningIn?: boolean
   onConfirm(): void
   onClose(): void
 }
@@ -26,12 +27,13 @@ export function Confirm({
   danger,
   busy,
   error,
+  forSigningIn,
   onConfirm,
   onClose,
 }: ConfirmProps) {
   const { t } = useTranslation()
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} forSigningIn={forSigningIn} onClose={onClose}>
       <Text tone="inkSoft">{text}</Text>
       {error ? <ErrorLine text={error} /> : null}
       <Button label={action} look={danger ? 'danger' : 'filled'} busy={busy} onPress={onConfirm} />

@@ -7,11 +7,14 @@ import { FACES } from './text'
 
 const CLEAR_OF_TAB_BAR = -96
 
-/** A short confirmation or failure, in the theme on screen. */
+let latest: ReturnType<typeof Toast.show> | undefined
+
+/** A short confirmation or failure, in the theme on screen. It replaces the one before. */
 export function showToast(message: string): void {
   const { card, ink, outline } = PALETTES[shownCategory()]
   AccessibilityInfo.announceForAccessibility(message)
-  Toast.show(message, {
+  if (latest) Toast.hide(latest)
+  latest = Toast.show(message, {
     duration: Toast.durations.LONG,
     position: CLEAR_OF_TAB_BAR,
     opacity: 1,

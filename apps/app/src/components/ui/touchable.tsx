@@ -5,14 +5,30 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native'
+import { isSecondTap, PRESSED_BY_SPACE } from '@/device/presses'
 
-export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }
+export type TouchableProps = Omit<PressableProps, 'style'> & {
+  style?: StyleProp<ViewStyle>
+  /** For a control that is tapped in quick runs, such as zoom. */
+  repeats?: boolean
+}
 
-/** Anything that can be tapped: a button unless it says otherwise, dimmed while it is pressed. */
-export const Touchable = ({ style, ...props }: TouchableProps) => (
+/**
+ * Anything that can be tapped: a button unless it says otherwise, dimmed while it is pressed.
+ * A double tap counts once, since its second half lands on whatever the first has just opened.
+ */
+export const Touchable = ({
+  role = 'button',
+  style,
+  repeats = false,
+  onPress,
+  ...props
+}: TouchableProps) => (
   <Pressable
-    role="button"
+    role={role}
     style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+    onPress={(event) => (repeats || !isSecondTap(event)) && onPress?.(event)}
+    {...(role !== 'button' && role !== 'link' && PRESSED_BY_SPACE)}
     {...props}
   />
 )

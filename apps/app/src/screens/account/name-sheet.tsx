@@ -1,21 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { naming } from '@nearby/domain/contracts/account'
-import { useIsFocused } from 'expo-router'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Submit, submitter } from '@/components/account-form'
 import { FormText } from '@/components/form'
 import { Sheet } from '@/components/ui/sheet'
 import { changeProfile } from '@/data/account'
-import { useSession } from '@/data/session'
 
 export function NameSheet({ name, onClose }: { name: string; onClose(): void }) {
   const { t } = useTranslation()
   const form = useForm({ resolver: zodResolver(naming), defaultValues: { displayName: name } })
   const submit = submitter(form, (change) => changeProfile(change).then(onClose))
-  // A sheet would cover the sign-in screen, so it steps aside and keeps its text.
-  const signedIn = useSession(({ session }) => session !== null)
-  if (!useIsFocused() || !signedIn) return null
   return (
     <Sheet title={t('account.name')} onClose={onClose}>
       <FormText

@@ -84,6 +84,7 @@ function Board() {
         icon="plus"
         look="filled"
         label={t('collab.newPost')}
+        style={styles.onTheGutter}
         onPress={() =>
           router.push({ pathname: '/post/new', params: mine ? {} : { type: filter.view } })
         }
@@ -113,5 +114,6 @@ export default function BoardScreen() {
 
 const styles = StyleSheet.create({
   filters: { gap: SPACE.m },
+  onTheGutter: { marginRight: SPACE.s },
   badge: { position: 'absolute', top: 0, right: 0 },
 })

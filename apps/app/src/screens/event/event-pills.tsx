@@ -24,11 +24,22 @@ export function EventPills({ event }: { event: EventSummary }) {
   }
   return (
     <View style={styles.pills}>
-      <NavigateButton to={event} businessId={event.businessId} eventId={event.id} />
-      <Button icon="share-variant-outline" label={t('event.share')} onPress={share} />
+      <NavigateButton
+        to={event}
+        businessId={event.businessId}
+        eventId={event.id}
+        style={styles.pill}
+      />
+      <Button
+        icon="share-variant-outline"
+        label={t('event.share')}
+        style={styles.pill}
+        onPress={share}
+      />
       <Button
         icon="chat-outline"
         label={t('chat.title')}
+        style={styles.pill}
         onPress={() => router.push(`/e/${event.id}/chat`)}
       />
     </View>
@@ -37,4 +48,5 @@ export function EventPills({ event }: { event: EventSummary }) {
 
 const styles = StyleSheet.create({
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  pill: { flexGrow: 1, paddingHorizontal: SPACE.m },
 })

@@ -20,7 +20,6 @@ type PinSheetProps = {
   onClose(): void
 }
 
-// One sheet serves both, since iOS cannot present a modal while another is leaving.
 export function PinSheet({ opened, from, onPin, onClose }: PinSheetProps) {
   const { t } = useTranslation()
   if (Array.isArray(opened))

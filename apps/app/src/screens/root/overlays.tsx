@@ -12,6 +12,7 @@ function SignInPrompt() {
   if (!useSession(({ prompting }) => prompting)) return null
   return (
     <Confirm
+      forSigningIn
       title={t('common.signIn.title')}
       text={t(lapsed ? 'account.lapsed' : 'common.signIn.text')}
       action={t('common.signIn.action')}

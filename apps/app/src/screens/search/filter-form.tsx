@@ -12,11 +12,13 @@ import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
 import { errorText } from '@/locales/error-text'
 import { SPACE } from '@/styles/metrics'
+import { usePalette } from '@/styles/theme'
 import type { Filters } from './use-filters'
 
 // An address can hold anything, so a picker shows a value only once its contract has read it.
 export function FilterForm({ filters: { typed, faults, change } }: { filters: Filters }) {
   const { t } = useTranslation()
+  const { outline, highlight, inkSoft } = usePalette()
   const errorOf = (name: FilterName) => faults?.[name] && errorText(faults[name], 'search')
   const venueTypes = VENUE_TYPES.filter((type) => typed.venueType?.split(',').includes(type))
   const free = searchQuery.shape.free.safeParse(typed.free).data ?? false
@@ -102,7 +104,13 @@ export function FilterForm({ filters: { typed, faults, change } }: { filters: Fi
         <Text aria-hidden style={styles.switchLabel} onPress={() => setFree(!free)}>
           {t('search.free')}
         </Text>
-        <Switch aria-label={t('search.free')} value={free} onValueChange={setFree} />
+        <Switch
+          aria-label={t('search.free')}
+          trackColor={{ false: outline, true: outline }}
+          thumbColor={free ? highlight : inkSoft}
+          value={free}
+          onValueChange={setFree}
+        />
       </View>
       {freeError ? <ErrorLine text={freeError} /> : null}
     </View>

@@ -22,7 +22,7 @@ export function ForgotSheet({ email, onClose }: { email: string; onClose(): void
     setSentTo(request.email)
   })
   return (
-    <Sheet title={t('account.forgot')} onClose={onClose}>
+    <Sheet forSigningIn title={t('account.forgot')} onClose={onClose}>
       {sentTo ? (
         <Text role="status">{t('account.linkSent', { email: sentTo })}</Text>
       ) : (

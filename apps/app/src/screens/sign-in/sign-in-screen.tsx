@@ -53,6 +53,13 @@ export default function SignInScreen() {
     const { email, password } = values
     await beginSession(await (isNew ? register(values) : logIn({ email, password })), leave)
   })
+  // Return would otherwise close the keyboard on its way to the next field.
+  const leadsTo = (name: 'email' | 'password') =>
+    ({
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(name),
+    }) as const
   const labels = { signIn: t('common.signIn.action'), register: t('account.register') }
 
   if (session) return <Redirect href="/me" />
@@ -77,14 +84,10 @@ export default function SignInScreen() {
           label={t('account.name')}
           hint={t('account.nameHint')}
           autoComplete="nickname"
-          onSubmitEditing={() => form.setFocus('email')}
+          {...leadsTo('email')}
         />
       )}
-      <EmailField
-        control={control}
-        name="email"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField control={control} name="email" {...leadsTo('password')} />
       <PasswordField control={control} name="password" isNew={isNew} onSubmitEditing={submit} />
       {isNew && (
         <Controller

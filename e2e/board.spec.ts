@@ -1,5 +1,6 @@
-import { button, messages, openAs, say } from './support/community'
+import { messages, openAs, say } from './support/community'
 import { expect, expectAccessible, test } from './support/fixtures'
+import { button } from './support/members'
 
 const posts = (page) => page.getByTestId('post-card').filter({ visible: true })
 

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@nearby/domain/day'
-import { button, messages, openAs, report, say } from './support/community'
+import { messages, openAs, report, say } from './support/community'
 import { expect, expectAccessible, NOW, test } from './support/fixtures'
+import { button } from './support/members'
 
 const box = (page) => page.getByRole('textbox', { name: 'Message' })
 

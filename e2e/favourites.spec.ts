@@ -1,25 +1,9 @@
+import { memberWith, REMOVE, SAVE, savedTitles, storedFavourites } from './support/favourites'
 import { cards, expect, expectAccessible, signInAs, test } from './support/fixtures'
 import { button, field, holdAnswers, openTab, PASSWORD, typeCredentials } from './support/members'
-import { pendingReminders } from './support/reminders'
+import { reminderTimes } from './support/reminders'
 
-const SAVE = 'Save Notte al Molo'
-const REMOVE = 'Remove Notte al Molo from favourites'
-
-/** A signed-in member who has already saved these events. */
-async function memberWith(page, stage, seeds) {
-  const member = await stage.addMember()
-  const events = await stage.addEvents(seeds)
-  for (const { id } of events) await stage.call('PUT', `/favourites/${id}`, member)
-  await signInAs(page, member)
-  return { member, events }
-}
-
-const savedTitles = async (stage, member) =>
-  (await stage.call('GET', '/favourites', member)).body.events.map(({ title }) => title)
 const storage = (page) => page.evaluate(() => JSON.stringify(localStorage))
-const storedFavourites = (page) =>
-  page.evaluate(() => localStorage.getItem('query:1:["private","favourites"]') ?? '')
-const reminderTimes = async (page) => (await pendingReminders(page)).map(({ fireAt }) => fireAt)
 
 async function swipeLeft(page, card, distance) {
   const box = await card.boundingBox()
@@ -67,69 +51,6 @@ test('leaving the sign-in screen drops the save that led to it', async ({ page, 
   expect(await savedTitles(stage, member)).toEqual([])
 })
 
-test.describe('with notifications allowed', () => {
-  test.use({ permissions: ['notifications'] })
-
-  test('acceptance 5: a saved event is in Favourites, with a reminder two hours from now', async ({
-    page,
-    stage,
-  }) => {
-    await stage.addEvent()
-    await signInAs(page, await stage.addMember())
-    await page.goto('/')
-    await button(page, SAVE).click()
-    await openTab(page, 'Favourites')
-    await expect(page.getByText('Reminder Sat 9 Jan · 20:00')).toBeVisible()
-    await expect(cards(page)).toHaveText([/Notte al Molo/])
-    expect(await pendingReminders(page)).toMatchObject([
-      {
-        fireAt: '2027-01-09T19:00:00.000Z',
-        title: 'Notte al Molo',
-        body: 'Starts at 21:00 · Club Molo, Rimini',
-      },
-    ])
-    await expectAccessible(page)
-
-    await openTab(page, 'Account')
-    await page.getByRole('radio', { name: '30 min' }).click()
-    await expect.poll(() => reminderTimes(page)).toEqual(['2027-01-09T19:30:00.000Z'])
-  })
-
-  test.describe('and the service worker', () => {
-    test.use({ serviceWorkers: 'allow' })
-
-    test('a reminder shows when it is due, and a tap opens its event', async ({
-      page,
-      context,
-      stage,
-    }) => {
-      const { events } = await memberWith(page, stage, [{}])
-      await page.goto('/saved')
-      await expect.poll(() => reminderTimes(page)).toHaveLength(1)
-      // Asking Chromium for its notifications while one is still being shown can drop that one.
-      await page.evaluate(async () => {
-        const worker = await navigator.serviceWorker.ready
-        const show = worker.showNotification.bind(worker)
-        worker.showNotification = async (...args) => {
-          await show(...args)
-          window.shown = (await worker.getNotifications()).map(({ title }) => title)
-        }
-      })
-      await context.clock.fastForward('02:00:30')
-      await expect.poll(() => page.evaluate(() => window.shown)).toEqual(['Notte al Molo'])
-      expect(await reminderTimes(page)).toEqual([])
-
-      await context.serviceWorkers()[0].evaluate(async () => {
-        const [notification] = await self.registration.getNotifications()
-        // Only a real tap may prolong the worker or focus a window.
-        const tap = new NotificationEvent('notificationclick', { notification })
-        self.dispatchEvent(Object.assign(tap, { waitUntil: (work) => work.catch(() => {}) }))
-      })
-      await expect(page).toHaveURL(`/e/${events[0].id}`)
-    })
-  })
-})
-
 test('acceptance 6: a second device lists what the first one saved', async ({
   page,
   stage,
@@ -148,18 +69,6 @@ test('acceptance 6: a second device lists what the first one saved', async ({
   await typeCredentials(second, member.user.email)
   await expect(cards(second)).toHaveText([/Notte al Molo/])
   await expect.poll(() => reminderTimes(second)).toEqual(['2027-01-09T19:00:00.000Z'])
-})
-
-test('with notifications denied, saving works and a note says so', async ({ page, stage }) => {
-  await stage.addEvent()
-  await signInAs(page, await stage.addMember())
-  await page.goto('/')
-  await button(page, SAVE).click()
-  await expect(page.getByText('Saved. Reminders are off')).toBeVisible()
-  await openTab(page, 'Favourites')
-  await expect(page.getByText('Reminders are off', { exact: true })).toBeVisible()
-  await expect(cards(page)).toHaveText([/Notte al Molo/])
-  await expect(page.getByText('Reminder Sat')).toBeHidden()
 })
 
 test('the heart answers before the server, and turns back when the save fails', async ({
@@ -224,27 +133,6 @@ test('both categories are grouped by time, and a swipe or the heart removes one'
   await expect.poll(() => savedTitles(stage, member)).toEqual(['Capodanno', 'Rinviata'])
   await expect.poll(() => reminderTimes(page)).toEqual([])
   await expect(page).toHaveURL('/saved')
-})
-
-test('an event deleted with its organiser is no longer available, and loses its reminder', async ({
-  page,
-  stage,
-}) => {
-  const organiser = await stage.addMember()
-  const business = await stage.addBusiness({ ownerId: organiser.user.id })
-  await memberWith(page, stage, [{ businessId: business.id }])
-  await page.goto('/saved')
-  await expect.poll(() => reminderTimes(page)).toHaveLength(1)
-  await expect.poll(() => storedFavourites(page)).toContain('Notte al Molo')
-
-  await stage.call('DELETE', '/account', organiser)
-  await page.reload()
-  await expect(page.getByRole('status')).toContainText(
-    'This event is no longer availableNotte al Molo',
-  )
-  await expect.poll(() => reminderTimes(page)).toEqual([])
-  await button(page, 'Remove').click()
-  await expect(page.getByText('No favourites yet')).toBeVisible()
 })
 
 test('with the server out of reach, favourites stay readable and the heart is disabled', async ({

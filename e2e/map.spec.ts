@@ -1,5 +1,6 @@
-import { addCountedBusiness, button, stubOutsideWorld } from './support/discovery'
+import { addCountedBusiness, stubOutsideWorld } from './support/discovery'
 import { expect, expectAccessible, IN_RIMINI, kmAway, test } from './support/fixtures'
+import { button } from './support/members'
 
 test.use(IN_RIMINI)
 

@@ -1,6 +1,7 @@
 // What passes between an organiser and the public.
 import { cards, expect, expectAccessible, IN_RIMINI, signInAs, test } from './support/fixtures'
-import { button, ownEvents, signInAsOwner } from './support/organiser'
+import { button } from './support/members'
+import { ownEvents, signInAsOwner } from './support/organiser'
 import { pendingReminders } from './support/reminders'
 
 const chart = (page, kind) => page.getByTestId(`chart-${kind}`).filter({ visible: true })

@@ -1,6 +1,5 @@
 import { expect, signInAs } from './fixtures'
-
-export const button = (page, name) => page.getByRole('button', { name, exact: true })
+import { button } from './members'
 
 /** Newest first. */
 export const messages = (page) => page.getByTestId('message').filter({ visible: true })

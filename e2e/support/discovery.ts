@@ -25,5 +25,3 @@ export async function addCountedBusiness(stage, seed = {}) {
     expectCounts: (counts) => expect.poll(totals).toEqual({ ...none, ...counts }),
   }
 }
-
-export const button = (page, name) => page.getByRole('button', { name, exact: true })

@@ -1,7 +1,6 @@
 import { signInAs } from './fixtures'
 
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true })
-export const button = (page, name) => page.getByRole('button', { name, exact: true })
 export const ownEvents = (page) => page.getByTestId('own-event').filter({ visible: true })
 
 export async function fill(page, values) {

@@ -5,3 +5,6 @@ export async function pendingReminders(page) {
     .sort((a, b) => a.fireAt - b.fireAt)
     .map((reminder) => ({ ...reminder, fireAt: new Date(reminder.fireAt).toISOString() }))
 }
+
+export const reminderTimes = async (page) =>
+  (await pendingReminders(page)).map(({ fireAt }) => fireAt)

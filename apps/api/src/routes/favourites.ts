@@ -2,7 +2,7 @@ import { events, favourites, users } from '@nearby/db/schema'
 import type { EventSummary } from '@nearby/domain/contracts/event'
 import type { Favourites } from '@nearby/domain/favourites'
 import { LIMITS } from '@nearby/domain/limits'
-import { and, eq, ne, notExists } from 'drizzle-orm'
+import { and, eq, ne, sql } from 'drizzle-orm'
 import { Hono } from 'hono'
 import { compress } from 'hono/compress'
 import { selectSummaries } from '../events/columns'
@@ -16,22 +16,21 @@ import type { Services } from '../services'
 export function favouritesRouter(services: Services) {
   const { db, now } = services
   const signedIn = membersOnly(services)
-  const isSaved = and(eq(events.id, favourites.eventId), isPublic)
 
   return new Hono()
     .get('/', signedIn, compress(), async (c) => {
-      const own = eq(favourites.userId, c.var.member.id)
-      const [saved, gone] = await Promise.all([
-        selectSummaries(db)
-          .innerJoin(favourites, isSaved)
-          .where(own)
-          .orderBy(...BY_START),
-        db
-          .select({ id: favourites.eventId })
-          .from(favourites)
-          .where(and(own, notExists(db.select({ id: events.id }).from(events).where(isSaved))))
-          .orderBy(favourites.savedAt, favourites.eventId),
-      ])
+      const own = await db
+        .select({ id: favourites.eventId })
+        .from(favourites)
+        .where(eq(favourites.userId, c.var.member.id))
+        .orderBy(favourites.savedAt, favourites.eventId)
+      const saved = await selectSummaries(db)
+        .where(
+          and(sql`${events.id} = any(${sql.param(own.map(({ id }) => id))}::uuid[])`, isPublic),
+        )
+        .orderBy(...BY_START)
+      const found = new Set(saved.map(({ id }) => id))
+      const gone = own.filter(({ id }) => !found.has(id))
       return c.json({ events: saved, gone } satisfies Favourites)
     })
 

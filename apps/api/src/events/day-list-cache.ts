@@ -41,8 +41,8 @@ export function createDayListCache(signals: Signals, { load, amend }: Source) {
   })
   signals.onGap(() => entries.clear())
   signals.on('catalogue', (change) => {
-    for (const [key, entry] of [...entries]) {
-      if (!isTouchedBy(entry, change)) continue
+    const touched = entries.entries().filter(([, entry]) => isTouchedBy(entry, change))
+    for (const [key, entry] of [...touched]) {
       for (const id of change.ids ?? []) entry.changed.add(id)
       // A page of all Italy cannot be amended: an event that leaves it lets an unknown one in.
       if (!change.ids || !entry.area || entry.changed.size > MAX_AMENDMENTS) entries.delete(key)

@@ -2,6 +2,7 @@
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { BUN_VARIABLES } from '../../../../bin/bun-variables.js'
 import { createPostgresDatabase } from './test-database'
 
 export type Variables = Record<string, string>
@@ -11,21 +12,27 @@ export const FROM_SOURCE = [process.execPath, '--no-env-file', join(import.meta.
 // Nothing is inherited, so that a developer's own DATABASE_URL is never touched.
 const spawnNearby = (args: string[], variables: Variables, command = FROM_SOURCE) =>
   Bun.spawn([...command, ...args], {
-    env: { PATH: process.env.PATH, PORT: '0', ...variables },
+    env: { PATH: process.env.PATH, PORT: '0', ...BUN_VARIABLES, ...variables },
     stdout: 'pipe',
     stderr: 'pipe',
   })
 
+/** Resident memory, now and at its highest. Linux only: elsewhere both are NaN. */
+export async function memoryOf(pid: number) {
+  const report = await Bun.file(`/proc/${pid}/status`)
+    .text()
+    .catch(() => '')
+  const bytes = (name: string) => 1024 * Number(report.match(`${name}:\\s*(\\d+)`)?.[1])
+  return { bytes: bytes('VmRSS'), peakBytes: bytes('VmHWM') }
+}
+
 /** Runs a command to its end. */
 export async function runNearby(args: string[], variables: Variables) {
   const child = spawnNearby(args, variables)
-  // Linux only. The system's own figure at exit would include this process's peak, from the fork.
+  // The system's own figure at exit would include this process's peak, from the fork.
   let peakBytes = Number.NaN
   const watching = setInterval(async () => {
-    const report = await Bun.file(`/proc/${child.pid}/status`)
-      .text()
-      .catch(() => '')
-    peakBytes = 1024 * Number(report.match(/VmHWM:\s*(\d+)/)?.[1]) || peakBytes
+    peakBytes = (await memoryOf(child.pid)).peakBytes || peakBytes
   }, 50)
   const [stdout, stderr, status] = await Promise.all([
     child.stdout.text(),

@@ -80,6 +80,24 @@ test.describe('a session that the server has ended', () => {
     await expect(button(page, 'Delete for good')).toBeVisible()
   })
 
+  test('in one tab leaves the newer session of another', async ({ page, context, stage }) => {
+    const member = await stage.addMember()
+    await signInAs(page, member)
+    const older = await context.newPage()
+    const profile = older.waitForResponse('/account')
+    await older.goto('/me')
+    await profile
+    await page.goto('/me')
+    await button(page, 'Sign out').click()
+    await button(page, 'Sign in').click()
+    await typeCredentials(page, member.user.email)
+    await expect(button(page, 'Sign out')).toBeVisible()
+    await older.getByRole('radio', { name: '30 min' }).click()
+    await button(older, 'Not now').click()
+    await page.reload()
+    await expect(button(page, 'Sign out')).toBeVisible()
+  })
+
   test('shows nothing of it to someone else who signs in', async ({ page, stage }) => {
     await typeANameAndLapse(page, stage)
     const next = await stage.addMember({ displayName: 'Luca' })

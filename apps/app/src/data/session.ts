@@ -82,9 +82,13 @@ export async function keepMember(user: Member): Promise<void> {
   await storeMember(user)
 }
 
-export async function endSession(): Promise<void> {
+function forgetMember() {
   useSession.setState({ session: null, lapsed: null })
   dropPrivateData()
+}
+
+export async function endSession(): Promise<void> {
+  forgetMember()
   await eraseStored()
 }
 
@@ -94,13 +98,17 @@ export function lapseSession(): void {
   if (!session) return
   useSession.setState({ session: null, lapsed: session.user })
   promptSignIn()
-  void eraseStored()
+  // Another tab of the browser may have signed in since.
+  void tokenStore
+    .read()
+    .catch(() => session.token)
+    .then((stored) => (stored === session.token ? eraseStored() : null))
 }
 
 /** The prompt or the sign-in screen was left without signing in. */
 export function declineSignIn(): void {
   useSession.setState({ prompting: false, pending: null })
-  if (useSession.getState().lapsed) void endSession()
+  if (useSession.getState().lapsed) forgetMember()
 }
 
 export const bearer = (): string | null => {

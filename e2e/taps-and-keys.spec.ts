@@ -46,6 +46,18 @@ test('someone registers with the keyboard alone', async ({ page }) => {
   await expect(page.getByRole('radio', { name: '30 min' })).toBeChecked()
 })
 
+test('the keyboard does not reach a tab that is behind another', async ({ page, stage }) => {
+  await stage.addEvent()
+  await page.goto('/')
+  await cards(page).waitFor()
+  await openTab(page, 'Account')
+  await button(page, 'Sign in').press('Shift+Tab')
+  await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0)
+  await openTab(page, 'Events')
+  await button(page, 'Search').first().press('Enter')
+  await expect(page).toHaveURL(/search/)
+})
+
 test('the browser’s Back leaves no sheet over the screen before', async ({ page, stage }) => {
   await signInAs(page, await stage.addMember())
   await page.goto('/')

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 import { failureOf } from '@/data/api'
 import { errorText } from '@/locales/error-text'
@@ -39,6 +39,8 @@ type LoadedProps<T> = {
   query: Query<T>
   failureTitle?: string
   waiting?: ReactNode
+  /** For a screen that does not scroll by itself, where large text would push Retry off it. */
+  fills?: boolean
   children(data: T): ReactNode
 }
 
@@ -47,10 +49,13 @@ export function Loaded<T>({
   query,
   failureTitle,
   waiting = <Spinner />,
+  fills = false,
   children,
 }: LoadedProps<T>) {
   if (query.data !== undefined) return children(query.data)
-  return query.error ? <LoadFailure query={query} title={failureTitle} /> : waiting
+  if (!query.error) return waiting
+  const failure = <LoadFailure query={query} title={failureTitle} />
+  return fills ? <ScrollView>{failure}</ScrollView> : failure
 }
 
 const styles = StyleSheet.create({ spinner: { padding: SPACE.xxl } })

@@ -1,4 +1,4 @@
-import { router } from 'expo-router'
+import { router, useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
@@ -16,8 +16,10 @@ export const goBack = (): void => (router.canGoBack() ? router.back() : router.r
 export function Page({ children }: { children: ReactNode }) {
   const styles = useStyles()
   const { top } = useSafeAreaInsets()
+  // A browser keeps the tabs behind this one in the page, where a keyboard would reach them.
+  const behind = useIsFocused() ? null : { inert: true }
   return (
-    <View role="main" style={[styles.ground, { paddingTop: top }]}>
+    <View role="main" {...behind} style={[styles.ground, { paddingTop: top }]}>
       <View style={styles.column}>{children}</View>
     </View>
   )

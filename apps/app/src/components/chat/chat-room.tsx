@@ -69,7 +69,7 @@ export function ChatRoom({ room, title, subject, actions, closed = false, onSeen
   return (
     <Screen title={title} actions={actions} scroll={false} footer={footer}>
       {subject ? <View style={styles.subject}>{subject}</View> : null}
-      <Loaded query={{ data: transcript, error, refetch: line.wake }}>
+      <Loaded fills query={{ data: transcript, error, refetch: line.wake }}>
         {(held) => (
           <MessageList
             transcript={held}

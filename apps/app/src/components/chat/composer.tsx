@@ -48,7 +48,7 @@ export function Composer({ unsent, post }: ComposerProps) {
       <View style={styles.row}>
         <TextInput
           multiline
-          numberOfLines={length > 30 ? 3 : 1}
+          numberOfLines={length > 24 || text.includes('\n') ? 3 : 1}
           aria-label={t('chat.message')}
           aria-invalid={refusal !== null}
           placeholder={t('chat.message')}

@@ -2,7 +2,7 @@ import type { ChatMessage } from '@nearby/domain/contracts/chat'
 import type { Transcript } from '@nearby/domain/transcript'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet } from 'react-native'
+import { FlatList, ScrollView, StyleSheet } from 'react-native'
 import { useBarred } from '@/data/moderation'
 import { useMember } from '@/data/session'
 import { GUTTER, SPACE } from '@/styles/metrics'
@@ -43,7 +43,10 @@ export function MessageList({ transcript, invitation, loadOlder }: MessageListPr
   return (
     <>
       {newestFirst.length === 0 && !transcript.edge ? (
-        <Notice icon="chat-outline" title={t('chat.empty')} text={invitation} />
+        // The keyboard leaves it little room, and a tap here puts the keyboard away.
+        <ScrollView>
+          <Notice icon="chat-outline" title={t('chat.empty')} text={invitation} />
+        </ScrollView>
       ) : (
         <FlatList
           inverted

@@ -21,6 +21,8 @@ type ButtonProps = Omit<TouchableProps, 'children'> & {
   look?: Look
   icon?: IconName
   busy?: boolean
+  /** For a screen's title bar. */
+  compact?: boolean
 }
 
 export function Button({
@@ -28,6 +30,7 @@ export function Button({
   look = 'outlined',
   icon,
   busy = false,
+  compact,
   disabled,
   style,
   ...props
@@ -47,7 +50,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={18} tone={tone} />
       )}
-      <Text variant="strong" tone={tone} style={styles.label}>
+      <Text compact={compact} variant="strong" tone={tone} style={styles.label}>
         {label}
       </Text>
     </Touchable>

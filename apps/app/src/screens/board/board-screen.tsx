@@ -81,6 +81,7 @@ function Board() {
     <>
       <InboxButton />
       <Button
+        compact
         icon="plus"
         look="filled"
         label={t('collab.newPost')}

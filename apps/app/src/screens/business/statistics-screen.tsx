@@ -63,13 +63,13 @@ function DailyChart({
         })}
       </Svg>
       <View style={styles.ends}>
-        <Text variant="fact" tone="inkSoft">
+        <Text compact variant="fact" tone="inkSoft">
           {days[0] && dayAndMonth(days[0].day)}
         </Text>
-        <Text variant="fact" tone="inkSoft">
+        <Text compact variant="fact" tone="inkSoft">
           {peak > 0 && t('statistics.peak', { peak: figure(peak) })}
         </Text>
-        <Text variant="fact" tone="inkSoft">
+        <Text compact variant="fact" tone="inkSoft">
           {t('statistics.today')}
         </Text>
       </View>

@@ -59,7 +59,7 @@ function OwnFavourites() {
   const { refetch } = query
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]))
   return (
-    <Loaded query={query} failureTitle={t('common.eventsLoadFailed')}>
+    <Loaded fills query={query} failureTitle={t('common.eventsLoadFailed')}>
       {() => <Groups />}
     </Loaded>
   )

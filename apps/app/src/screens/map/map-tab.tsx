@@ -2,7 +2,7 @@ import type { VenuePin } from '@nearby/domain/contracts/venue'
 import { type Province, provinceOf } from '@nearby/domain/provinces'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { CategoryToggle } from '@/components/category-toggle'
 import { Loaded } from '@/components/loaded'
 import { useCanDrawMap } from '@/components/map/map-frame'
@@ -83,6 +83,7 @@ export default function MapTab() {
       actions={
         province && (
           <Button
+            compact
             look="plain"
             icon="map-marker-outline"
             label={province.capital.name}
@@ -99,9 +100,11 @@ export default function MapTab() {
       {province ? (
         <ProvinceVenues key={code} province={province} />
       ) : (
-        <Notice icon="map-outline" title={t('map.where')} text={t('map.chooseHint')}>
-          <Button look="filled" label={t('map.chooseProvince')} onPress={startPicking} />
-        </Notice>
+        <ScrollView>
+          <Notice icon="map-outline" title={t('map.where')} text={t('map.chooseHint')}>
+            <Button look="filled" label={t('map.chooseProvince')} onPress={startPicking} />
+          </Notice>
+        </ScrollView>
       )}
       {picking && (
         <ProvincePicker

@@ -61,7 +61,7 @@ export default function SearchScreen() {
     <Screen
       title={t('search.title')}
       scroll={false}
-      actions={<Button look="plain" label={t('search.reset')} onPress={filters.reset} />}
+      actions={<Button compact look="plain" label={t('search.reset')} onPress={filters.reset} />}
       footer={
         formShown && (
           <Button

@@ -25,7 +25,7 @@ export default function VenueScreen() {
       {failureOf(query.error).status === 404 ? (
         <GoneNotice title={t('venue.gone')} />
       ) : (
-        <Loaded query={query}>
+        <Loaded fills query={query}>
           {(venue) => (
             <PagedEvents
               query={query}

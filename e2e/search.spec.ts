@@ -113,6 +113,10 @@ test('the province list scrolls and puts names’ starts first, and the calendar
   await rows.nth(1).click()
 
   await button(page, 'To: Any date').click()
+  await expect(page.getByText('January 2027').filter({ visible: true })).toHaveCSS(
+    'color',
+    'rgb(240, 232, 218)',
+  )
   await button(page, 'January 2027').click()
   await expect(page.getByRole('button', { name: /^\d{4}$/ })).toHaveText(['2026', '2027', '2028'])
   await button(page, '2028').click()

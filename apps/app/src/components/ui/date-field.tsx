@@ -1,6 +1,7 @@
 import type { Day } from '@nearby/domain/day'
 import { lightFormat } from 'date-fns/lightFormat'
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
+import { ThemeProvider, useTheme } from 'react-native-paper'
 import { DatePickerModal, enGB, it, registerTranslation } from 'react-native-paper-dates'
 import { LANGUAGE } from '@/locales'
 import { dateText } from '@/locales/formats'
@@ -20,6 +21,15 @@ function yearsAround(value: Day | null) {
   return { startYear: Math.min(chosen, thisYear - 1), endYear: Math.max(chosen, thisYear + 1) }
 }
 
+/** The calendar dims its month's name, which in the soft ink would be too faint to read. */
+function useCalendarTheme() {
+  const theme = useTheme()
+  return useMemo(
+    () => ({ ...theme, colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface } }),
+    [theme],
+  )
+}
+
 type DateFieldProps = FieldProps & {
   value: Day | null
   onChange(day: Day | null): void
@@ -35,6 +45,7 @@ export function DateField({
   optional = false,
   ...field
 }: DateFieldProps) {
+  const calendarTheme = useCalendarTheme()
   const [open, setOpen] = useState(false)
   function choose({ date }: { date: Date | undefined }) {
     setOpen(false)
@@ -50,18 +61,20 @@ export function DateField({
         onClear={optional ? () => onChange(null) : undefined}
       />
       {open && (
-        <DatePickerModal
-          visible
-          mode="single"
-          locale={LOCALE}
-          label={field.label}
-          startWeekOnMonday
-          {...yearsAround(value)}
-          date={value ? toLocalDate(value) : undefined}
-          validRange={earliest ? { startDate: toLocalDate(earliest) } : undefined}
-          onConfirm={choose}
-          onDismiss={() => setOpen(false)}
-        />
+        <ThemeProvider theme={calendarTheme}>
+          <DatePickerModal
+            visible
+            mode="single"
+            locale={LOCALE}
+            label={field.label}
+            startWeekOnMonday
+            {...yearsAround(value)}
+            date={value ? toLocalDate(value) : undefined}
+            validRange={earliest ? { startDate: toLocalDate(earliest) } : undefined}
+            onConfirm={choose}
+            onDismiss={() => setOpen(false)}
+          />
+        </ThemeProvider>
       )}
     </>
   )

@@ -163,5 +163,3 @@ export function createLine(room: Room) {
     },
   }
 }
-
-export type ChatLine = ReturnType<typeof createLine>

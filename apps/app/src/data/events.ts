@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query'
 import { api } from './api'
 import { queryClient } from './query-client'
 
-export const eventKey = (id: string) => ['event', id] as const
+const eventKey = (id: string) => ['event', id] as const
 const summaryKey = (id: string) => ['event-summary', id] as const
 
 /** Lets an event's screens open at once, and offline, from what its card already knows. */

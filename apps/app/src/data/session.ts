@@ -35,7 +35,7 @@ export const useSession = create<SessionState>(() => ({
 export const useMember = (): Member | null =>
   useSession(({ session, lapsed }) => session?.user ?? lapsed)
 
-export const promptSignIn = (pending: (() => void) | null = null): void =>
+const promptSignIn = (pending: (() => void) | null = null): void =>
   useSession.setState({ prompting: true, pending })
 
 /** Does it now for a member, and for a guest after the prompt and a sign-in. */
@@ -93,7 +93,7 @@ export async function endSession(): Promise<void> {
 }
 
 /** The server has refused the token: clears it and prompts. */
-export function lapseSession(): void {
+function lapseSession(): void {
   const { session } = useSession.getState()
   if (!session) return
   useSession.setState({ session: null, lapsed: session.user })

@@ -18,7 +18,6 @@ export const card = strings(
     away: '{{distance}} away',
     aboutAway: 'about {{distance}} away',
     save: 'Save {{title}}',
-    poster: 'Poster for {{title}}',
   },
   {
     free: 'Gratis',
@@ -37,6 +36,5 @@ export const card = strings(
     away: 'a {{distance}}',
     aboutAway: 'a circa {{distance}}',
     save: 'Salva {{title}}',
-    poster: 'Locandina di {{title}}',
   },
 )

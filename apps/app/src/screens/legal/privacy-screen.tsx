@@ -21,7 +21,7 @@ const PRIVACY: LegalText = {
     ],
     [
       'What stays on your device',
-      'Your sign-in, your settings, the last province, the last lists and your favourites for use offline, your reminders, and the events that you opened today, so that each counts once. A phone’s browser also keeps one cookie for an event that you opened, so that reloading it does not lead to the app store. Signing out removes the sign-in, favourites and reminders.',
+      'Your sign-in, your settings, the last province, the last lists and your favourites for use offline, your reminders, text that you have not sent yet, and the events that you opened today, so that each counts once. A phone’s browser also keeps one cookie for an event that you opened, so that reloading it does not lead to the app store. Signing out removes the sign-in, favourites, reminders and unsent text.',
     ],
     [
       'Deleting your account',
@@ -47,7 +47,7 @@ const PRIVACY: LegalText = {
     ],
     [
       'Cosa resta sul dispositivo',
-      'L’accesso, le impostazioni, l’ultima provincia, gli ultimi elenchi e i preferiti per l’uso offline, i promemoria e gli eventi aperti oggi, per contarli una volta sola. Il browser del telefono tiene anche un cookie per ogni evento aperto, perché ricaricarlo non porti allo store. Uscendo rimuovi accesso, preferiti e promemoria.',
+      'L’accesso, le impostazioni, l’ultima provincia, gli ultimi elenchi e i preferiti per l’uso offline, i promemoria, i testi non ancora inviati e gli eventi aperti oggi, per contarli una volta sola. Il browser del telefono tiene anche un cookie per ogni evento aperto, perché ricaricarlo non porti allo store. Uscendo rimuovi accesso, preferiti, promemoria e testi non inviati.',
     ],
     [
       'Eliminare l’account',

@@ -17,6 +17,3 @@ export function isSecondTap(event: GestureResponderEvent | undefined): boolean {
   first = second ? null : { timestamp, pageX, pageY }
   return second
 }
-
-/** Props for a checkbox, a radio or a tab. A phone's keyboard presses them by itself. */
-export const PRESSED_BY_SPACE = {}

@@ -6,3 +6,5 @@ export const PILL_RADIUS = 999
 export const TOUCH = 44
 /** On wider screens the app is a centred column. */
 export const COLUMN_WIDTH = 560
+
+export const PRESSED_OPACITY = 0.65

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Box } from '@/device/elements'
 import { SPACE } from '@/styles/metrics'
 import { themedStyles } from '@/styles/theme'
 import { useCardStyles } from './card-styles'
@@ -8,14 +8,14 @@ function Skeleton({ large = false }: { large?: boolean }) {
   const card = useCardStyles()
   const styles = useStyles()
   return (
-    <View style={[card.card, !large && card.row]}>
-      <View style={[large ? card.largePoster : card.rowPoster, styles.blank]} />
-      <View style={[card.texts, styles.lines]}>
-        <View style={[styles.blank, styles.line, styles.title]} />
-        <View style={[styles.blank, styles.line]} />
-        <View style={[styles.blank, styles.line, styles.facts]} />
-      </View>
-    </View>
+    <Box style={[card.card, !large && card.row]}>
+      <Box style={[large ? card.largePoster : card.rowPoster, styles.blank]} />
+      <Box style={[card.texts, styles.lines]}>
+        <Box style={[styles.blank, styles.line, styles.title]} />
+        <Box style={[styles.blank, styles.line]} />
+        <Box style={[styles.blank, styles.line, styles.facts]} />
+      </Box>
+    </Box>
   )
 }
 
@@ -23,12 +23,12 @@ function Skeleton({ large = false }: { large?: boolean }) {
 export function CardSkeletons({ largeFirst = false }: { largeFirst?: boolean }) {
   const { t } = useTranslation()
   return (
-    <View role="progressbar" aria-label={t('common.loading')} style={useStyles().list}>
+    <Box role="progressbar" aria-label={t('common.loading')} style={useStyles().list}>
       <Skeleton large={largeFirst} />
       <Skeleton />
       <Skeleton />
       <Skeleton />
-    </View>
+    </Box>
   )
 }
 

@@ -3,8 +3,9 @@ import type { Day } from '@nearby/domain/day'
 import { readable, venueName } from '@nearby/domain/readable'
 import { t } from 'i18next'
 import { memo } from 'react'
-import { PixelRatio, View } from 'react-native'
+import { PixelRatio } from 'react-native'
 import { useNow } from '@/device/clock'
+import { Box } from '@/device/elements'
 import { STYLE_TEXT_SCALE } from '@/device/text-scale'
 import { priceText } from '@/locales/formats'
 import { Poster } from '../poster/poster'
@@ -54,7 +55,7 @@ export const EventCard = memo(function EventCard({
   ]
 
   return (
-    <View testID="event-card" style={styles.card}>
+    <Box testID="event-card" style={styles.card}>
       <Touchable
         aria-label={sentence.filter(Boolean).join(', ')}
         style={stacked ? styles.large : styles.row}
@@ -65,14 +66,14 @@ export const EventCard = memo(function EventCard({
           size={stacked ? 'card' : 'row'}
           style={stacked ? styles.largePoster : styles.rowPoster}
         />
-        <View style={styles.texts}>
+        <Box style={styles.texts}>
           {status && (
-            <View style={[styles.status, styles.clearOfHeart]}>
-              {status.tone === 'live' && <View style={styles.liveDot} />}
+            <Box style={[styles.status, styles.clearOfHeart]}>
+              {status.tone === 'live' && <Box style={styles.liveDot} />}
               <Text variant="label" tone={status.tone} style={styles.shrinking}>
                 {status.text}
               </Text>
-            </View>
+            </Box>
           )}
           <Text
             variant={large ? 'headline' : 'title'}
@@ -85,23 +86,23 @@ export const EventCard = memo(function EventCard({
             <Text variant="small">{venue || event.city}</Text>
             {venue && ` · ${event.city}`}
           </Text>
-          <View style={styles.facts}>
+          <Box style={styles.facts}>
             <Text variant="fact" style={listDay === null ? styles.datedTime : styles.time}>
               {time}
             </Text>
             <Text variant="fact">{price}</Text>
             {distance && (
-              <View style={styles.distance}>
+              <Box style={styles.distance}>
                 <Icon name="near-me" size={13} tone="highlight" />
                 <Text variant="fact" tone="highlight">
                   {distance.shown}
                 </Text>
-              </View>
+              </Box>
             )}
-          </View>
-        </View>
+          </Box>
+        </Box>
       </Touchable>
       <SaveButton event={event} style={stacked ? styles.largeHeart : styles.rowHeart} />
-    </View>
+    </Box>
   )
 })

@@ -1,11 +1,11 @@
 import { memo, useId } from 'react'
-import { StyleSheet } from 'react-native'
-import Svg, { LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg'
+import { Lettering, LinearGradient, Path, Rect, Stop, Svg } from '@/device/vector'
 import { FONTS } from '@/styles/typography'
 import { type ArtSubject, composeArt } from './art'
 import { SCENE } from './shapes'
 
 const WIDTH = SCENE.right - SCENE.left
+const FILL = { position: 'absolute', top: 0, left: 0 } as const
 const ROW_REACH = 50
 /** A capital's width in the lettering's font, as a share of the font size. */
 const CAPITAL_WIDTH = 0.7
@@ -27,7 +27,7 @@ export const DrawnPoster = memo(function DrawnPoster({ shape, ...subject }: Draw
       height="100%"
       viewBox={`${-shown / 2} 0 ${shown} ${SCENE.height}`}
       preserveAspectRatio="xMidYMax meet"
-      style={StyleSheet.absoluteFill}
+      style={FILL}
     >
       <LinearGradient id={sky} gradientUnits="userSpaceOnUse" x1={0} y1={0} x2={0} y2={90}>
         <Stop offset="0" stopColor={inks.top} />
@@ -54,7 +54,7 @@ export const DrawnPoster = memo(function DrawnPoster({ shape, ...subject }: Draw
           strokeLinejoin="round"
         />
       ))}
-      <Text
+      <Lettering
         y={105 + fontSize * 0.35}
         textAnchor="middle"
         fontFamily={FONTS.sansBold}
@@ -62,7 +62,7 @@ export const DrawnPoster = memo(function DrawnPoster({ shape, ...subject }: Draw
         fill={inks.pale}
       >
         {word}
-      </Text>
+      </Lettering>
     </Svg>
   )
 })

@@ -1,9 +1,10 @@
 import type { EventSummary } from '@nearby/domain/contracts/event'
 import type { ImageSize } from '@nearby/domain/vocabulary'
 import { useState } from 'react'
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 import { imageAddress } from '@/data/api'
 import { useOnline } from '@/data/connection'
+import { Box } from '@/device/elements'
 import { Picture } from '@/device/picture'
 import { themedStyles } from '@/styles/theme'
 import type { ArtSubject } from './art'
@@ -31,12 +32,12 @@ export function Poster({
   const [failed, setFailed] = useState<string | null>(null)
   const shown = attempt === failed ? null : posterUrl
   return (
-    <View aria-hidden testID="poster" style={[styles.frame, style]}>
+    <Box aria-hidden testID="poster" style={[styles.frame, style]}>
       {shown === null ? (
         <DrawnPoster id={id} category={category} title={title} shape={SHAPES[size]} />
       ) : (
         <>
-          <View
+          <Box
             style={[
               size === 'row' ? StyleSheet.absoluteFill : styles.overhang,
               styles.fill,
@@ -44,7 +45,7 @@ export function Poster({
             ]}
           >
             {size !== 'row' && <Picture uri={imageAddress(shown, 'row')} fit="cover" blur={24} />}
-          </View>
+          </Box>
           <Picture
             uri={imageAddress(shown, size)}
             fit="contain"
@@ -52,7 +53,7 @@ export function Poster({
           />
         </>
       )}
-    </View>
+    </Box>
   )
 }
 

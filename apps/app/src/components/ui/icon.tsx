@@ -1,5 +1,5 @@
 import { memo } from 'react'
-import Svg, { Path } from 'react-native-svg'
+import { Path, Svg } from '@/device/vector'
 import type { Tone } from '@/styles/palette'
 import { usePalette } from '@/styles/theme'
 import PATHS from './icons.generated.json'

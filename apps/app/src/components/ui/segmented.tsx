@@ -1,4 +1,4 @@
-import { View } from 'react-native'
+import { Box } from '@/device/elements'
 import { PILL_RADIUS, SPACE, TOUCH } from '@/styles/metrics'
 import { themedStyles } from '@/styles/theme'
 import { Icon, type IconName } from './icon'
@@ -23,7 +23,7 @@ export function Segmented<T extends string | number>({
 }: SegmentedProps<T>) {
   const styles = useStyles()
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <Box role="tablist" aria-label={label} style={styles.track}>
       {segments.map((segment) => {
         const selected = segment.value === value
         return (
@@ -34,18 +34,18 @@ export function Segmented<T extends string | number>({
             style={styles.segment}
             onSelect={() => onChange(segment.value)}
           >
-            <View style={[styles.face, selected && styles.selected]}>
+            <Box style={[styles.face, selected && styles.selected]}>
               {segment.icon && (
                 <Icon name={segment.icon} size={17} tone={selected ? 'highlight' : 'inkSoft'} />
               )}
               <Text compact variant="strong" tone={selected ? 'ink' : 'inkSoft'} numberOfLines={1}>
                 {segment.label}
               </Text>
-            </View>
+            </Box>
           </Tab>
         )
       })}
-    </View>
+    </Box>
   )
 }
 

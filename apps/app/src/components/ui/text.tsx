@@ -1,9 +1,5 @@
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  StyleSheet,
-  type TextStyle,
-} from 'react-native'
+import { type TextProps as NativeTextProps, StyleSheet, type TextStyle } from 'react-native'
+import { Words } from '@/device/elements'
 import { STYLE_TEXT_SCALE } from '@/device/text-scale'
 import type { Tone } from '@/styles/palette'
 import { themedStyles } from '@/styles/theme'
@@ -40,7 +36,7 @@ export function Text({
 }: TextProps) {
   const tones = useTones()
   return (
-    <NativeText
+    <Words
       maxFontSizeMultiplier={compact ? COMPACT_SCALE : MAX_SCALE}
       style={[(compact ? COMPACT_FACES : FACES)[variant], tones[tone], style]}
       {...props}

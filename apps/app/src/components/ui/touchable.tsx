@@ -1,14 +1,8 @@
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native'
-import { isSecondTap, PRESSED_BY_SPACE } from '@/device/presses'
+import { StyleSheet } from 'react-native'
+import { Press, type PressProps } from '@/device/elements'
+import { isSecondTap } from '@/device/presses'
 
-export type TouchableProps = Omit<PressableProps, 'style'> & {
-  style?: StyleProp<ViewStyle>
+export type TouchableProps = PressProps & {
   /** For a control that is tapped in quick runs, such as zoom. */
   repeats?: boolean
 }
@@ -17,18 +11,11 @@ export type TouchableProps = Omit<PressableProps, 'style'> & {
  * Anything that can be tapped: a button unless it says otherwise, dimmed while it is pressed.
  * A double tap counts once, since its second half lands on whatever the first has just opened.
  */
-export const Touchable = ({
-  role = 'button',
-  style,
-  repeats = false,
-  onPress,
-  ...props
-}: TouchableProps) => (
-  <Pressable
-    role={role}
-    style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+export const Touchable = ({ style, repeats = false, onPress, ...props }: TouchableProps) => (
+  <Press
+    role="button"
+    style={[style, props.disabled && styles.disabled]}
     onPress={(event) => (repeats || !isSecondTap(event)) && onPress?.(event)}
-    {...(role !== 'button' && role !== 'link' && PRESSED_BY_SPACE)}
     {...props}
   />
 )
@@ -54,4 +41,4 @@ export function Tab({
   )
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.45 } })
+const styles = StyleSheet.create({ disabled: { opacity: 0.45 } })

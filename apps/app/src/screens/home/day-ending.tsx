@@ -3,10 +3,10 @@ import { countAfterMidnight } from '@nearby/domain/reach'
 import type { Category } from '@nearby/domain/vocabulary'
 import { router } from 'expo-router'
 import { t } from 'i18next'
-import { View } from 'react-native'
 import { LoadFailure, Spinner } from '@/components/loaded'
 import { Button } from '@/components/ui/button'
 import { Notice } from '@/components/ui/notice'
+import { Box } from '@/device/elements'
 import { dateText } from '@/locales/formats'
 import type { Week } from './use-week'
 
@@ -47,7 +47,7 @@ export function DayEnding({
     })
 
   return (
-    <View>
+    <Box>
       {week[index]?.count === 0 && (
         <Notice
           icon="calendar-blank-outline"
@@ -71,6 +71,6 @@ export function DayEnding({
           onPress={() => onChoose(next.day)}
         />
       )}
-    </View>
+    </Box>
   )
 }

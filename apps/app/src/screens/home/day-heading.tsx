@@ -1,8 +1,9 @@
 import { type Day, dayBounds, daysBetween, italianOffsetMs, MINUTE_MS } from '@nearby/domain/day'
 import type { Category } from '@nearby/domain/vocabulary'
 import { t } from 'i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Heading, Text } from '@/components/ui/text'
+import { Box } from '@/device/elements'
 import { dayAndMonth, weekdayName } from '@/locales/formats'
 import { SPACE } from '@/styles/metrics'
 
@@ -36,7 +37,7 @@ export function DayHeading({ day, today, category, byDistance, hasExamples }: Da
     hasExamples && t('home.examples'),
   ].filter(Boolean)
   return (
-    <View style={styles.heading}>
+    <Box style={styles.heading}>
       <Heading level={2} aria-live="polite" variant="label" tone="highlight">
         {dayText(day, today, category)}
       </Heading>
@@ -48,7 +49,7 @@ export function DayHeading({ day, today, category, byDistance, hasExamples }: Da
           {notes.join(' · ')}
         </Text>
       )}
-    </View>
+    </Box>
   )
 }
 

@@ -3,15 +3,24 @@ import type { Reached } from '@nearby/domain/reach'
 import type { Category } from '@nearby/domain/vocabulary'
 import { useScrollToTop } from 'expo-router'
 import { t } from 'i18next'
-import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react'
-import { FlatList, type ListRenderItemInfo, StyleSheet, useWindowDimensions } from 'react-native'
+import {
+  memo,
+  type ReactElement,
+  type RefObject,
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react'
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native'
 import { refreshDayLists } from '@/data/day-lists'
 import { useNow } from '@/device/clock'
 import { refreshPosition } from '@/device/position'
 import { PullToReload } from '@/device/pull-to-reload'
 import { GUTTER, SPACE } from '@/styles/metrics'
-import { usePalette } from '@/styles/theme'
-import { DayListRow } from './day-list-row'
+import { PALETTES } from '@/styles/palette'
+import { DayListHeader, DayListRow, InSightContext, type Listing } from './day-list-row'
 import { type DayRow, layOutDay, rowsInSight } from './day-rows'
 
 type DayListProps = {
@@ -29,9 +38,7 @@ type DayListProps = {
 /** The header, the day strip and the tab bar take at least this much of the window. */
 const BARS_HEIGHT = 260
 
-// By position, so that a switch of day refills the cards on screen instead of mounting new ones.
-const keyOf = (_: DayRow, position: number) => String(position)
-
+/** After a switch the first screenful is painted by itself. The rest follows, and so does its theme. */
 export function DayList({
   listId,
   day,
@@ -43,17 +50,21 @@ export function DayList({
   onEndReached,
 }: DayListProps) {
   const now = useNow()
-  const { highlight, card } = usePalette()
+  const height = useWindowDimensions().height - BARS_HEIGHT
   const list = useRef<FlatList<DayRow>>(null)
   const scrolled = useRef(false)
   const [unfoldedList, setUnfoldedList] = useState<string | null>(null)
-  const [refreshing, setRefreshing] = useState(false)
-  const rows = useMemo(
-    () => layOutDay(reached ?? [], now, unfoldedList === listId),
-    [reached, now, unfoldedList, listId],
-  )
 
-  const inSight = rowsInSight(rows, useWindowDimensions().height - BARS_HEIGHT)
+  const listing = useMemo((): Listing => {
+    const rows = layOutDay(reached ?? [], now, unfoldedList === listId)
+    const onUnfold = () => setUnfoldedList(listId)
+    return { rows, inSight: rowsInSight(rows, height), day, category, coarse, onUnfold }
+  }, [reached, now, unfoldedList, listId, height, day, category, coarse])
+
+  const latest = useMemo(() => ({ listing, footer, onEndReached }), [listing, footer, onEndReached])
+  const earlier = useDeferredValue(latest)
+  // The end of a short list is in sight, so it cannot wait.
+  const mayLag = listing.inSight < Math.min(listing.rows.length, earlier.listing.rows.length)
 
   useScrollToTop(list)
   // biome-ignore lint/correctness/useExhaustiveDependencies: a new list is the reason to scroll
@@ -62,20 +73,31 @@ export function DayList({
     if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false })
   }, [listId])
 
-  const unfold = useCallback(() => setUnfoldedList(listId), [listId])
-  const renderRow = useCallback(
-    ({ item, index }: ListRenderItemInfo<DayRow>) => (
-      <DayListRow
-        row={item}
-        day={day}
-        category={category}
-        coarse={coarse}
-        belowTheFold={index >= inSight}
-        onUnfold={unfold}
-      />
-    ),
-    [day, category, coarse, inSight, unfold],
+  return (
+    <InSightContext value={{ header, listing }}>
+      <Scroller list={list} scrolled={scrolled} {...(mayLag ? earlier : latest)} />
+    </InSightContext>
   )
+}
+
+type ScrollerProps = Pick<DayListProps, 'footer' | 'onEndReached'> & {
+  list: RefObject<FlatList<DayRow> | null>
+  scrolled: RefObject<boolean>
+  listing: Listing
+}
+
+// By position, so that a switch of day refills the cards on screen instead of mounting new ones.
+const keyOf = (_: DayRow, position: number) => String(position)
+
+const Scroller = memo(function Scroller({
+  list,
+  scrolled,
+  listing,
+  footer,
+  onEndReached,
+}: ScrollerProps) {
+  const { highlight, card } = PALETTES[listing.category]
+  const [refreshing, setRefreshing] = useState(false)
 
   async function refresh() {
     setRefreshing(true)
@@ -87,14 +109,14 @@ export function DayList({
     <FlatList
       ref={list}
       testID="day-list"
-      data={rows}
+      data={listing.rows}
       keyExtractor={keyOf}
-      renderItem={renderRow}
-      initialNumToRender={inSight}
+      renderItem={({ index }) => <DayListRow position={index} listing={listing} />}
+      initialNumToRender={listing.inSight}
       maxToRenderPerBatch={2}
       windowSize={3}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={header}
+      ListHeaderComponent={DayListHeader}
       ListFooterComponent={footer}
       onScroll={({ nativeEvent }) => {
         scrolled.current = nativeEvent.contentOffset.y !== 0
@@ -112,7 +134,7 @@ export function DayList({
       }
     />
   )
-}
+})
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: SPACE.m },

@@ -1,9 +1,9 @@
 import type { Day } from '@nearby/domain/day'
 import { t } from 'i18next'
 import { memo } from 'react'
-import { View } from 'react-native'
 import { Text } from '@/components/ui/text'
 import { Tab } from '@/components/ui/touchable'
+import { Box } from '@/device/elements'
 import { Gliding } from '@/device/motion'
 import { dateText, dayOfMonth, weekdayName } from '@/locales/formats'
 import { RADIUS } from '@/styles/metrics'
@@ -74,12 +74,12 @@ export function DayStrip({
 }) {
   const styles = useStyles()
   return (
-    <View>
+    <Box>
       <Gliding
         ms={SLIDE_MS}
         style={[styles.marker, { transform: [{ translateX: `${100 * index}%` }] }]}
       />
-      <View role="tablist" aria-label={t('home.days')} style={styles.strip}>
+      <Box role="tablist" aria-label={t('home.days')} style={styles.strip}>
         {week.map(({ day, count }, at) => (
           <DayCell
             key={day}
@@ -90,8 +90,8 @@ export function DayStrip({
             onChoose={onChoose}
           />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   )
 }
 

@@ -3,12 +3,13 @@ import type { Viewpoint } from '@nearby/domain/reach'
 import { router } from 'expo-router'
 import { t } from 'i18next'
 import { memo } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import { provinceText } from '@/components/province-picker'
 import { IconButton } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
 import { Heading, Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
+import { Box } from '@/device/elements'
 import { PILL_RADIUS, SPACE, TOUCH } from '@/styles/metrics'
 import { themedStyles } from '@/styles/theme'
 
@@ -30,7 +31,7 @@ export const HomeHeader = memo(function HomeHeader({
   const roomy = useWindowDimensions().width >= 360
   const place = placeText(viewpoint)
   return (
-    <View style={styles.header}>
+    <Box style={styles.header}>
       <Heading level={1} compact variant="display" style={styles.brand}>
         nearby
       </Heading>
@@ -53,7 +54,7 @@ export const HomeHeader = memo(function HomeHeader({
         label={t('home.search')}
         onPress={() => router.push('/search')}
       />
-    </View>
+    </Box>
   )
 })
 

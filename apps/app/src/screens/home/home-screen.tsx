@@ -13,6 +13,7 @@ import { refreshDayLists } from '@/data/day-lists'
 import { useCategory } from '@/data/preferences'
 import { useViewpoint } from '@/data/viewpoint'
 import { useNow } from '@/device/clock'
+import { Box } from '@/device/elements'
 import { hapticTick } from '@/device/haptics'
 import { SideSwipe } from '@/device/side-swipe'
 import { GUTTER, SPACE } from '@/styles/metrics'
@@ -44,7 +45,7 @@ export function HomeScreen() {
   }, [])
 
   const header = (
-    <View style={styles.listHeader}>
+    <Box style={styles.listHeader}>
       <OfflineBanner updatedAt={week.updatedAt} />
       {online && reached && error && (
         <Banner
@@ -61,7 +62,7 @@ export function HomeScreen() {
         byDistance={viewpoint.fix !== null}
         hasExamples={reached?.some(({ event }) => event.example) ?? false}
       />
-    </View>
+    </Box>
   )
   const footer = reached ? (
     <DayEnding week={week} category={category} province={viewpoint.province} onChoose={chooseDay} />
@@ -73,11 +74,11 @@ export function HomeScreen() {
 
   return (
     <Page>
-      <View style={styles.controls}>
+      <Box style={styles.controls}>
         <HomeHeader viewpoint={viewpoint} onPickPlace={pickPlace} />
         <CategoryToggle />
         <DayStrip week={week.week} index={index} onChoose={chooseDay} />
-      </View>
+      </Box>
       <View style={styles.fill} {...touchHandlers}>
         <SideSwipe
           canGoBack={index > 0}

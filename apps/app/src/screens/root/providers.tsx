@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { DefaultTheme, ThemeProvider as NavigatorTheme } from 'expo-router'
-import { type ReactNode, useLayoutEffect, useMemo } from 'react'
+import { type ReactNode, useDeferredValue, useLayoutEffect, useMemo } from 'react'
 import { PaperProvider } from 'react-native-paper'
 import { RootSiblingParent } from 'react-native-root-siblings'
 import { useShownCategory } from '@/components/shown-theme'
@@ -19,7 +19,10 @@ export function Providers({ children }: { children: ReactNode }) {
   useLayoutEffect(() => paintSystemChrome(PALETTES[shown]), [shown])
 
   // This is what shows behind a transition, so it is light only when both screens are.
-  const behind = PALETTES[chosen === 'nightlife' ? chosen : shown]
+  const wanted = chosen === 'nightlife' ? chosen : shown
+  // A switch of category has no transition, so the navigators can turn after the screen has.
+  const earlier = useDeferredValue(wanted)
+  const behind = PALETTES[useDeferredValue(chosen) === chosen ? wanted : earlier]
   const navigatorTheme = useMemo(() => {
     const { dark, ground, card, ink, rule, highlight, alert } = behind
     return {

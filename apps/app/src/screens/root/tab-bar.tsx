@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
+import { Box } from '@/device/elements'
 import { COLUMN_WIDTH } from '@/styles/metrics'
 import { themedStyles } from '@/styles/theme'
 
@@ -19,8 +19,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
   const styles = useStyles()
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" aria-label={t('common.tabs.label')} style={styles.tabs}>
+    <Box role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <Box role="tablist" aria-label={t('common.tabs.label')} style={styles.tabs}>
         {TABS.map(({ route: name, label, icon }) => {
           const route = state.routes.find((candidate) => candidate.name === name)
           if (!route) return null
@@ -46,8 +46,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             </Touchable>
           )
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   )
 }
 

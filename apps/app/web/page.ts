@@ -1,4 +1,5 @@
 // What the page must do before the app's code arrives.
+import { ITALY_ZONE } from '@nearby/domain/day'
 import { PALETTES } from '../src/styles/palette'
 
 const { nightlife, festival } = PALETTES
@@ -13,13 +14,19 @@ if (!location.pathname.startsWith('/e/') && localStorage.preferences?.includes('
 }
 </script>`
 
+// The first use of Intl loads its data, which is better done while the script is still on its way.
+const WARM_UP = `<script>
+setTimeout(() => new Intl.DateTimeFormat('en-US', { timeZone: '${ITALY_ZONE}', timeZoneName: 'longOffset' }).format())
+</script>`
+
 const preload = (font: string) => `<link rel="preload" as="font" href="${font}" crossorigin>`
 
 export function finishPage(exported: string, fonts: string[]): string {
   return (
     new HTMLRewriter()
       .on('head', {
-        element: (head) => void head.append(THEME + fonts.map(preload).join(''), { html: true }),
+        element: (head) =>
+          void head.append(THEME + WARM_UP + fonts.map(preload).join(''), { html: true }),
       })
       // Metro puts the code that later screens share in one file, and loads it first. Home needs none
       // of it, so the page only names the file; device/app-shell.web.ts loads it.

@@ -6,7 +6,12 @@ import { SERVER_URL } from '@/device/server-address'
 export const TIMEOUT_MS = 15_000
 
 /** Only the modules in data/ call it. session.ts adds the token, and connection.ts watches it. */
-export const api = axios.create({ baseURL: SERVER_URL, timeout: TIMEOUT_MS })
+export const api = axios.create({
+  baseURL: SERVER_URL,
+  timeout: TIMEOUT_MS,
+  // There are no cookies, and asking the browser for one holds up every request.
+  withXSRFToken: false,
+})
 
 export type RequestFailure = Failure & { status: number | null }
 

@@ -5,8 +5,10 @@ import { CATEGORIES, type Category } from '@nearby/domain/vocabulary'
 import { useInfiniteQuery, useQueries } from '@tanstack/react-query'
 import { useEffect, useMemo } from 'react'
 import { api } from './api'
+import { usePreferences } from './preferences'
 import { queryClient } from './query-client'
 import { STORED } from './stored-queries'
+import { currentViewpoint } from './viewpoint'
 
 export type DayListScope = { day: Day; category: Category; province: string | null }
 
@@ -22,13 +24,26 @@ async function fetchDayList(scope: DayListScope, cursor?: string | null): Promis
   return (await api.get<DayList>('/events', { params: { ...scope, endsAfter, cursor } })).data
 }
 
+const dayListQuery = (scope: DayListScope) => ({
+  ...STORED,
+  queryKey: keyOf(scope),
+  queryFn: () => fetchDayList(scope),
+})
+
+/** Asks for the list that Home opens on, so that it travels while Home is first drawn. */
+export function requestFirstList(): void {
+  const { category } = usePreferences.getState()
+  const { province } = currentViewpoint()
+  void queryClient.prefetchQuery(dayListQuery({ day: dayOf(Date.now()), category, province }))
+}
+
 /** After a write that may have changed what is on. */
 export const refreshDayLists = (): Promise<void> =>
   queryClient.invalidateQueries({ queryKey: [DAY_LISTS] })
 
 /**
  * Loads the chosen list first, then the other days and the other category, so that no later switch
- * needs a request. Returns the queries of the chosen category, day by day.
+ * needs a request. Returns the chosen category's queries, day by day, and all of them.
  */
 export function useWeekOfLists(days: Day[], chosen: DayListScope) {
   const { province } = chosen
@@ -39,9 +54,7 @@ export function useWeekOfLists(days: Day[], chosen: DayListScope) {
     () =>
       CATEGORIES.flatMap((category) =>
         days.map((day) => ({
-          ...STORED,
-          queryKey: keyOf({ day, category, province }),
-          queryFn: () => fetchDayList({ day, category, province }),
+          ...dayListQuery({ day, category, province }),
           enabled: awaited === null || awaited === `${day} ${category}`,
           refetchInterval: 10 * MINUTE_MS,
         })),
@@ -61,7 +74,7 @@ export function useWeekOfLists(days: Day[], chosen: DayListScope) {
   }, [complete, province, days])
 
   const first = CATEGORIES.indexOf(chosen.category) * days.length
-  return results.slice(first, first + days.length)
+  return { queries: results.slice(first, first + days.length), all: results }
 }
 
 /** The pages of all Italy after the first. None loads until `fetchNextPage` asks for it. */

@@ -55,6 +55,8 @@ export function startTranslations(): void {
     lng: LANGUAGE,
     resources: { [LANGUAGE]: { translation: translation(LANGUAGE) } },
     initAsync: false,
+    // There is one namespace, and looking for another in each key slows every lookup.
+    nsSeparator: false,
     // React renders every string as text, and users' text is never read as a template.
     interpolation: { escapeValue: false, skipOnVariables: true },
   })

@@ -3,10 +3,11 @@ import type { DayList } from '@nearby/domain/contracts/event'
 import { type Day, dayOf, daysFrom } from '@nearby/domain/day'
 import { countNotEnded, eventsInReach, type Reached, type Viewpoint } from '@nearby/domain/reach'
 import type { Category } from '@nearby/domain/vocabulary'
-import { useMemo } from 'react'
+import { useEffect, useMemo } from 'react'
 import { useLaterPages, useWeekOfLists } from '@/data/day-lists'
 
 export const DAYS_SHOWN = 7
+const STILL_MS = 500
 
 /** `count` is of the events in reach that have not ended. Both are null until the day has loaded. */
 export type WeekDay = { day: Day; reached: Reached[] | null; count: number | null }
@@ -19,7 +20,7 @@ export function useWeek({ now, wantedDay, category, viewpoint }: WeekOptions) {
   // A chosen day that has slipped into the past gives way to today.
   const day = wantedDay !== null && days.includes(wantedDay) ? wantedDay : today
   const scope = { day, category, province: viewpoint.province }
-  const queries = useWeekOfLists(days, scope)
+  const { queries, all } = useWeekOfLists(days, scope)
   const index = days.indexOf(day)
   const query = queries[index]
 
@@ -32,6 +33,14 @@ export function useWeek({ now, wantedDay, category, viewpoint }: WeekOptions) {
       return reached
     }
   }, [viewpoint])
+
+  // The other category's lists too, once the screen has been still for a moment.
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      for (const { data } of all) if (data) inReach(data)
+    }, STILL_MS)
+    return () => clearTimeout(timer)
+  }, [all, inReach])
 
   const week = days.map((day, at): WeekDay => {
     const list = queries[at]?.data

@@ -1,6 +1,7 @@
 import { SplashScreen, Stack, usePathname } from 'expo-router'
 import { useEffect, useState } from 'react'
 import { stayDarkUntilEventIsKnown } from '@/components/shown-theme'
+import { requestFirstList } from '@/data/day-lists'
 import { startUp } from '@/data/start-up'
 import { declareLanguage, keepShellOffline } from '@/device/app-shell'
 import { startClock } from '@/device/clock'
@@ -21,7 +22,10 @@ export function RootLayout() {
 
   useEffect(() => {
     if (firstPath.startsWith('/e/')) stayDarkUntilEventIsKnown()
-    void startUp().then(() => setReady(true))
+    void startUp().then(() => {
+      if (firstPath === '/') requestFirstList()
+      setReady(true)
+    })
   }, [firstPath])
   useEffect(startClock, [])
   useEffect(keepPositionFresh, [])

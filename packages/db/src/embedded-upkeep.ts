@@ -12,7 +12,7 @@ export async function tidy(client: Client): Promise<void> {
   const { rows } = await client.query<{ name: string }>(`
     select relid::regclass::text as name
     from pg_stat_all_tables join pg_class on oid = relid
-    where relkind = 'r' and greatest(n_dead_tup, n_mod_since_analyze) > 50 + reltuples / 10`)
+    where relkind = 'r' and greatest(n_dead_tup, n_mod_since_analyze, n_ins_since_vacuum) > 50 + reltuples / 10`)
   for (const { name } of rows) await client.query(`vacuum (analyze) ${name}`)
   await client.query('checkpoint')
 }

@@ -1,3 +1,4 @@
+export { insertJson, insertMany } from './bulk-insert'
 export { type Database, openDatabase, type Storage, visitDatabase } from './database'
 export type { Db } from './driver'
 export { type StorageFault, storageFaultOf } from './faults'

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs'
 import { pipeline } from 'node:stream'
 import { createGunzip } from 'node:zlib'
-import { type Db, OperatorError, sendSignal } from '@nearby/db'
+import { type Db, insertJson, OperatorError, sendSignal } from '@nearby/db'
 import { sql } from 'drizzle-orm'
 import {
   columnsOf,
@@ -52,15 +52,7 @@ async function inserterFor(tx: Db, { table, columns }: TableStart) {
     throw new OperatorError(
       `This version has no ${table}.${gone}. Restore with the version that made the backup, then upgrade.`,
     )
-  const target = sql.identifier(table)
-  const names = sql.join(
-    columns.map((name) => sql.identifier(name)),
-    sql`, `,
-  )
-  return async (rows: string) => {
-    await tx.execute(sql`insert into ${target} (${names})
-      select ${names} from json_populate_recordset(null::${target}, ${rows}::text::json)`)
-  }
+  return async (rows: string) => void (await tx.execute(insertJson(table, columns, rows)))
 }
 
 /** Puts the backup in place of whatever the database holds: all of it, or nothing. */
@@ -93,5 +85,5 @@ export async function restoreBackup(
     }
     await sendSignal(tx, 'restored', null)
   })
-  await db.execute(sql`analyze ${tables}`)
+  await db.execute(sql`vacuum (analyze) ${tables}`)
 }

@@ -82,7 +82,7 @@ export async function importFile(
   }
 
   if (!dryRun && tally.added + tally.updated >= ANALYZE_FROM_ROWS)
-    await db.execute(sql`analyze ${events}, ${businesses}`)
+    await db.execute(sql`vacuum (analyze) ${events}, ${businesses}`)
   print(summary(tally, dryRun))
   return tally.refused > 0 ? 1 : 0
 }

@@ -1,9 +1,11 @@
 // Writes imported events, a batch at a time.
-import type { Db } from '@nearby/db'
+import { type Db, insertMany } from '@nearby/db'
 import { businesses, events } from '@nearby/db/schema'
 import { hasEnded } from '@nearby/domain/schedule'
 import type { BusinessKind } from '@nearby/domain/vocabulary'
 import { type Column, eq, getTableColumns, sql } from 'drizzle-orm'
+import { toSnakeCase } from 'drizzle-orm/casing'
+import { isPublished } from '../events/conditions'
 import { asProposed, type StoredFields } from '../events/stored-fields'
 import { placeOf } from '../organisers/placing'
 import type { ImportedEvent } from './read-row'
@@ -69,7 +71,7 @@ async function ensureBusinesses(db: Db, batch: ImportedEvent[], now: Date) {
       createdAt: now,
     }))
   if (missing.length === 0) return known
-  await db.insert(businesses).values(missing).onConflictDoNothing()
+  await db.execute(sql`${insertMany(businesses, missing)} on conflict do nothing`)
   return find()
 }
 
@@ -96,15 +98,13 @@ async function write(
     status: 'published' as const,
     updatedAt: now,
   }))
-  await db
-    .insert(events)
-    .values(rows)
-    .onConflictDoUpdate({
-      target: events.importKey,
-      set: asProposed(rows[0] ?? {}),
-      // Checked again here, for an owner or a moderator who acts while the import runs.
-      setWhere: sql`not ${events.editedByOwner} and ${events.status} = 'published'`,
-    })
+  const changes = Object.entries(asProposed(rows[0] ?? {})).map(
+    ([field, proposed]) => sql`${sql.identifier(toSnakeCase(field))} = ${proposed}`,
+  )
+  // Checked again here, for an owner or a moderator who acts while the import runs.
+  await db.execute(sql`${insertMany(events, rows)}
+    on conflict (import_key) do update set ${sql.join(changes, sql`, `)}
+    where not ${events.editedByOwner} and ${isPublished}`)
 }
 
 /** Says what becomes of each event and, unless it is a dry run, makes it so. */

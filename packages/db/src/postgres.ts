@@ -64,7 +64,8 @@ async function keepListening(config: pg.ClientConfig, channel: string, listener:
   }
 }
 
-export async function connectToPostgres(url: string): Promise<Driver> {
+/** Without `patienceMs`, a query may take as long as it needs. */
+export async function connectToPostgres(url: string, patienceMs = 0): Promise<Driver> {
   const config = {
     connectionString: url,
     connectionTimeoutMillis: 5000,
@@ -72,7 +73,7 @@ export async function connectToPostgres(url: string): Promise<Driver> {
     keepAliveInitialDelayMillis: 10_000,
   }
   await migrateOneAtATime(config)
-  return pooled(config)
+  return pooled(config, patienceMs)
 }
 
 /** The embedded database of the server that holds `folder`, or null when none does. */
@@ -104,9 +105,18 @@ function discard(client: pg.PoolClient, error: Error) {
   }
 }
 
-function pooled(config: pg.ClientConfig): Driver {
+// Not pg's `query_timeout`, after which a connection returns to the pool in mid-transaction.
+function dropWhenSilent(pool: pg.Pool, patienceMs: number) {
+  const socketOf = (client: pg.PoolClient) => client.connection.stream as Socket
+  pool.on('connect', (client) => socketOf(client).on('timeout', () => socketOf(client).destroy()))
+  pool.on('acquire', (client) => socketOf(client).setTimeout(patienceMs))
+  pool.on('release', (_, client) => socketOf(client).setTimeout(0))
+}
+
+function pooled(config: pg.ClientConfig, patienceMs = 0): Driver {
   const pool = new pg.Pool(config).on('error', ignoreDrop)
   pool.on('connect', (client) => client.on('error', (error) => discard(client, error)))
+  dropWhenSilent(pool, patienceMs)
   const stops: (() => Promise<void>)[] = [() => pool.end()]
   return {
     db: drizzle(pool, DRIZZLE_OPTIONS),

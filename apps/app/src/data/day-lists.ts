@@ -3,7 +3,7 @@ import type { DayList } from '@nearby/domain/contracts/event'
 import { type Day, dayOf, HOUR_MS, MINUTE_MS } from '@nearby/domain/day'
 import { CATEGORIES, type Category } from '@nearby/domain/vocabulary'
 import { useInfiniteQuery, useQueries } from '@tanstack/react-query'
-import { useEffect, useMemo } from 'react'
+import { useDeferredValue, useEffect, useMemo } from 'react'
 import { api } from './api'
 import { usePreferences } from './preferences'
 import { queryClient } from './query-client'
@@ -49,7 +49,9 @@ export function useWeekOfLists(days: Day[], chosen: DayListScope) {
   const { province } = chosen
   const chosenHasAnswered =
     (queryClient.getQueryState(keyOf(chosen))?.status ?? 'pending') !== 'pending'
-  const awaited = chosenHasAnswered ? null : `${chosen.day} ${chosen.category}`
+  // Starting thirteen requests takes a while, so the chosen list's cards are painted first.
+  const restMayLoad = useDeferredValue(chosenHasAnswered, false) && chosenHasAnswered
+  const awaited = restMayLoad ? null : `${chosen.day} ${chosen.category}`
   const queries = useMemo(
     () =>
       CATEGORIES.flatMap((category) =>

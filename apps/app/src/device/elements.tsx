@@ -11,7 +11,7 @@ export type BoxProps = Pick<
 > & { children?: ReactNode }
 
 export type PressProps = BoxProps &
-  Pick<PressableProps, 'disabled' | 'accessibilityState' | 'onPointerUp' | 'onPress'>
+  Pick<PressableProps, 'disabled' | 'accessibilityState' | 'onPointerUp' | 'onTouchEnd' | 'onPress'>
 
 /** A View that is never measured and handles no touch. */
 export const Box: ComponentType<BoxProps> = View

@@ -22,7 +22,8 @@ export const Touchable = ({ style, repeats = false, onPress, ...props }: Touchab
 
 /**
  * One of a row of tabs. A browser sends its click only after mouse and focus events of its own, so
- * a tab answers the lifted finger; the press then serves keyboards, screen readers and phones.
+ * a tab answers the lifted finger and cancels those. The press serves mice, keyboards, screen
+ * readers and phones.
  */
 export function Tab({
   selected,
@@ -35,6 +36,7 @@ export function Tab({
       role="tab"
       aria-selected={selected}
       onPointerUp={({ nativeEvent }) => nativeEvent.pointerType === 'touch' && select?.()}
+      onTouchEnd={(event) => event.cancelable && event.preventDefault()}
       onPress={select}
       {...props}
     />

@@ -130,6 +130,41 @@ test('each day opens at its top, and Back from an event restores the day and the
   await expect(day(page, '10')).toHaveAttribute('aria-selected', 'true')
 })
 
+test('the first frame after a switch shows no card of the day before', async ({ page, stage }) => {
+  const ended = many('09').map((event, n) => ({
+    ...event,
+    ...(n < 3 && { startAt: '2027-01-09T01:00+01:00', endAt: '2027-01-09T03:00+01:00' }),
+  }))
+  await stage.addEvents([...ended, ...many('10'), ...many('11').slice(0, 2)])
+  await page.goto('/')
+  await expect(day(page, '11')).toHaveAccessibleName(/2 events/)
+  await expect(day(page, '10')).toHaveAccessibleName(/40 events/)
+
+  for (const date of ['10', '09', '11', '10']) {
+    const inSight = await day(page, date).evaluate(async (tab) => {
+      tab.click()
+      await Promise.resolve()
+      const fold = document.querySelector('[data-testid=day-list]').getBoundingClientRect().bottom
+      return [...document.querySelectorAll('[data-testid=event-card]')]
+        .filter((card) => card.getBoundingClientRect().top < fold)
+        .map((card) => card.textContent.match(/(\d\d)\/\d/)[1])
+    })
+    expect(new Set(inSight)).toEqual(new Set([date]))
+    expect(inSight.length).toBeGreaterThan(date === '11' ? 1 : 2)
+    if (date !== '11') await expect(page.getByText(`${date}/7.`)).toBeAttached()
+  }
+})
+
+test('a pressed card is dimmed', async ({ page, stage }) => {
+  await stage.addEvents([nightOf('09')])
+  await page.goto('/')
+  const card = page.getByRole('button', { name: /^Night 09/ })
+  await card.hover()
+  await expect(card).toHaveCSS('opacity', '1')
+  await page.mouse.down()
+  await expect(card).toHaveCSS('opacity', '0.65')
+})
+
 test('the keyboard reaches every day and card in order', async ({ page, stage }) => {
   await stage.addEvents(many('10'))
   await page.goto('/')

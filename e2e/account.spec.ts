@@ -19,6 +19,11 @@ test('each refusal names its cause, and what was typed stays', async ({ page, st
     'Use at least 8 characters.',
     'Accept the terms to register.',
   ])
+  await expect(field(page, 'Display name')).toBeFocused()
+  await field(page, 'E-mail').clear()
+  await button(page, 'Create account').click()
+  await expect(field(page, 'Display name')).toBeFocused()
+  await field(page, 'E-mail').fill(user.email)
   await expectAccessible(page)
 
   await field(page, 'Display name').fill('Marta')

@@ -46,6 +46,8 @@ export default function SignInScreen() {
     },
   })
   useEffect(() => declineSignIn, [])
+  // A refusal focuses the first faulty field in order of registration, and this one shows last.
+  form.register('displayName')
 
   const { control } = form
   const isNew = mode === 'register'

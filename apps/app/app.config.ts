@@ -71,7 +71,7 @@ export default {
   name: 'Nearby',
   slug: 'nearby',
   scheme: 'nearby',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   // The category sets the colour scheme while the app runs.
   userInterfaceStyle: 'automatic',

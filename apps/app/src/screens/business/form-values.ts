@@ -21,10 +21,6 @@ const placeValues = (place?: Place): PlaceValues => ({
 // Text that is no point goes on as it is, for the contract to refuse.
 const pinBody = (pin: string) => readPoint(pin) ?? { lat: pin, lng: pin }
 
-/** People write `www.example.it`, and leave the scheme to the browser. */
-const linkBody = (typed: string) =>
-  /^[\w-]+(\.[\w-]+)*\.[a-z]{2,}([/?#]|$)/i.test(typed.trim()) ? `https://${typed.trim()}` : typed
-
 export const businessValues = (id: string, business?: OwnBusiness) => ({
   id,
   name: business?.name ?? '',
@@ -39,12 +35,7 @@ export const businessValues = (id: string, business?: OwnBusiness) => ({
 })
 export type BusinessValues = ReturnType<typeof businessValues>
 
-export const businessBody = ({ pin, ...values }: BusinessValues) => ({
-  ...values,
-  ...pinBody(pin),
-  website: linkBody(values.website),
-  social: linkBody(values.social),
-})
+export const businessBody = ({ pin, ...values }: BusinessValues) => ({ ...values, ...pinBody(pin) })
 
 export type EventValues = PlaceValues & {
   id: string
@@ -140,7 +131,6 @@ export function eventBody(values: EventValues) {
   return {
     ...rest,
     ...pinBody(pin),
-    ticketUrl: linkBody(rest.ticketUrl),
     startAt: startAt.trim() && `${startDay} ${startAt}`,
     endAt: endAt.trim() && `${endDayOf(values)} ${endAt}`,
   }

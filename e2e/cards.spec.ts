@@ -181,3 +181,25 @@ test.describe('at 320 px with text at 200%', () => {
     expect(spilled).toEqual([])
   })
 })
+
+test('no line of a card is too low for the tails of its letters', async ({ page, stage }) => {
+  await stage.addEvents([1, 2].map((km) => ({ title: 'Fiera del Formaggio', ...kmAway(km) })))
+  await page.goto('/')
+  await expect(cards(page)).toHaveCount(2)
+  const cutOff = await cards(page).evaluateAll(async (all) => {
+    await document.fonts.ready
+    const pen = document.createElement('canvas').getContext('2d')
+    return all
+      .flatMap((card) => [...card.querySelectorAll('[dir=auto]')])
+      .filter((line) => {
+        const { fontSize, fontFamily, lineHeight } = getComputedStyle(line)
+        pen.font = `${fontSize} ${fontFamily}`
+        const ink = pen.measureText('gjpqy')
+        const spare =
+          Number.parseFloat(lineHeight) - ink.fontBoundingBoxAscent - ink.fontBoundingBoxDescent
+        return ink.actualBoundingBoxDescent > ink.fontBoundingBoxDescent + Math.ceil(spare / 2)
+      })
+      .map((line) => line.textContent)
+  })
+  expect(cutOff).toEqual([])
+})

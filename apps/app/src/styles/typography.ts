@@ -13,18 +13,19 @@ export const FONTS = {
 
 type Face = TextStyle & { fontSize: number; lineHeight: number }
 
-const serif = (fontSize: number, lineHeight: number): Face => ({
+const serif = (fontSize: number): Face => ({
   fontFamily: FONTS.serif,
   fontVariant: ['lining-nums'],
   fontSize,
-  lineHeight,
+  // Its tails are long, and a line any lower cuts them off.
+  lineHeight: Math.round(fontSize * 1.21),
 })
 
 /** Serif for names, sans for sentences, monospace for facts. */
 export const TYPE = {
-  display: serif(32, 38),
-  headline: serif(27, 30),
-  title: serif(22, 24),
+  display: serif(32),
+  headline: serif(27),
+  title: serif(22),
   body: { fontFamily: FONTS.sans, fontSize: 15, lineHeight: 22 },
   /** Safari zooms in on a field whose text is any smaller. */
   input: { fontFamily: FONTS.sans, fontSize: 16, lineHeight: 22 },

@@ -8,7 +8,8 @@ import { LRUCache } from 'lru-cache'
 import type { PackedJson } from '../http/packed-json'
 
 const MAX_BYTES = 32 * 1024 * 1024
-const MAX_LISTS = 4000
+/** A week of both categories in every province is 1,500. */
+const MAX_LISTS = 2000
 /** With more changed events than this, a list is loaded afresh. */
 const MAX_AMENDMENTS = 100
 

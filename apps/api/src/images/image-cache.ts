@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm'
 import { LRUCache } from 'lru-cache'
 import type { Services } from '../services'
 
-const CACHE_BYTES = 12 * 1024 * 1024
+const CACHE_BYTES = 6 * 1024 * 1024
 
 type Wanted = { id: string; size: ImageSize }
 

@@ -5,7 +5,7 @@ import { join } from 'node:path'
 import { BUN_VARIABLES } from '../../../../bin/bun-variables.js'
 import { createPostgresDatabase } from './test-database'
 
-export type Variables = Record<string, string>
+export type Variables = Record<string, string | undefined>
 
 export const FROM_SOURCE = [process.execPath, '--no-env-file', join(import.meta.dir, '../main.ts')]
 

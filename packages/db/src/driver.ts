@@ -20,6 +20,7 @@ export type Driver = {
   close(): Promise<void>
 }
 
+export const clusterPathIn = (folder: string) => join(folder, 'database')
 export const socketPathIn = (folder: string) => join(folder, 'socket')
 
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const

@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'bun:test'
-import { mkdtempSync, rmSync } from 'node:fs'
+import { chownSync, mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { PGlite } from '@electric-sql/pglite'
@@ -52,6 +52,15 @@ test("a visitor's transaction is its own, and its signals reach the server", asy
   ])
   expect(heard).toBe(1)
   await visitor.close()
+})
+
+test.if(process.getuid() === 0)("root writes nothing into another user's database", async () => {
+  const others = { kind: 'folder', path: join(storage.path, 'others') }
+  mkdirSync(join(others.path, 'database'), { recursive: true })
+  chownSync(join(others.path, 'database'), 1234, 1234)
+  for (const open of [openDatabase, visitDatabase])
+    await expect(open(others)).rejects.toThrow('belongs to user 1234')
+  expect(readdirSync(others.path, { recursive: true })).toEqual(['database'])
 })
 
 test('upkeep analyses the tables that changed, and only those', async () => {

@@ -1,10 +1,19 @@
-import { closeSync, mkdirSync, openSync } from 'node:fs'
+import { closeSync, mkdirSync, openSync, statSync } from 'node:fs'
 import { join } from 'node:path'
 import { tryLock } from 'fs-native-extensions'
+import { clusterPathIn } from './driver'
 import { OperatorError } from './operator-error'
+
+/** Files that root added to another user's database would keep that user's server from opening it. */
+function refuseRootInOthers(folder: string) {
+  const owner = statSync(clusterPathIn(folder), { throwIfNoEntry: false })?.uid
+  if (owner && process.getuid?.() === 0)
+    throw new Error(`its database belongs to user ${owner}. Run nearby as that user, not as root.`)
+}
 
 function openLockFile(folder: string): number {
   try {
+    refuseRootInOthers(folder)
     mkdirSync(folder, { recursive: true, mode: 0o700 })
     return openSync(join(folder, 'lock'), 'a')
   } catch (error) {

@@ -130,6 +130,40 @@ test('each day opens at its top, and Back from an event restores the day and the
   await expect(day(page, '10')).toHaveAttribute('aria-selected', 'true')
 })
 
+for (const path of ['/', '/search']) {
+  test(`an event opened from ${path} in mid-scroll leaves the list as it was`, async ({
+    page,
+    stage,
+  }) => {
+    await stage.addEvents(
+      many('09').map((event, n) => ({ ...event, startAt: `2027-01-09T19:${10 + n}+01:00` })),
+    )
+    await page.goto(path)
+    const card = page.getByRole('button', { name: /^09\/25\./ })
+    await expect(async () => {
+      await cards(page).last().scrollIntoViewIfNeeded()
+      await card.scrollIntoViewIfNeeded({ timeout: 200 })
+    }).toPass()
+    // The second time, the event's screen has its code and opens before the scroll has settled.
+    for (const _ of ['first', 'second']) {
+      const before = await card.evaluate(async (button) => {
+        let list = button
+        while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement
+        list.scrollBy(0, 1)
+        await new Promise((scrolled) => list.addEventListener('scroll', scrolled))
+        const { y } = button.getBoundingClientRect()
+        button.click()
+        return y
+      })
+      await expect(page.getByRole('heading', { name: '09/25.' })).toBeVisible()
+      await page.clock.runFor(1000)
+      await page.getByRole('button', { name: 'Back' }).tap()
+      await expect(card).toBeInViewport()
+      expect((await card.boundingBox()).y).toBe(before)
+    }
+  })
+}
+
 test('the first frame after a switch shows no card of the day before', async ({ page, stage }) => {
   const ended = many('09').map((event, n) => ({
     ...event,

@@ -1,4 +1,4 @@
-import { SplashScreen, Stack, usePathname } from 'expo-router'
+import { SplashScreen, usePathname } from 'expo-router'
 import { useEffect, useState } from 'react'
 import { stayDarkUntilEventIsKnown } from '@/components/shown-theme'
 import { requestFirstList } from '@/data/day-lists'
@@ -6,6 +6,7 @@ import { startUp } from '@/data/start-up'
 import { declareLanguage, keepShellOffline } from '@/device/app-shell'
 import { startClock } from '@/device/clock'
 import { keepPositionFresh } from '@/device/position'
+import { ScreenStack } from '@/device/screen-stack'
 import { LANGUAGE, startTranslations } from '@/locales'
 import { MemberSync } from './member-sync'
 import { Overlays } from './overlays'
@@ -38,7 +39,7 @@ export function RootLayout() {
   if (!ready) return null
   return (
     <Providers>
-      <Stack screenOptions={{ headerShown: false }} />
+      <ScreenStack />
       <Overlays />
       <MemberSync />
     </Providers>

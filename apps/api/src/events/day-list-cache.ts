@@ -38,7 +38,7 @@ export function createDayListCache(signals: Signals, { load, amend }: Source) {
   const entries = new LRUCache<string, Entry>({
     max: MAX_LISTS,
     maxSize: MAX_BYTES,
-    sizeCalculation: ({ list }, key) => key.length + ('gzip' in list ? list.gzip.byteLength : 0),
+    sizeCalculation: ({ list }, key) => key.length + ('gzip' in list ? list.gzip.size : 0),
   })
   signals.onGap(() => entries.clear())
   signals.on('catalogue', (change) => {

@@ -1,7 +1,8 @@
 // A JSON answer that is compressed and tagged once, to be sent many times.
 
 export type PackedJson = {
-  gzip: Uint8Array<ArrayBuffer>
+  /** A response shares a Blob's bytes. It would copy an array's, and the copies are garbage to collect. */
+  gzip: Blob
   etag: string
   headers: Headers
   gzipHeaders: Headers
@@ -18,23 +19,25 @@ export function packJson(value: unknown): PackedJson {
     etag,
   }
   return {
-    gzip: Bun.gzipSync(text, { library: 'libdeflate', level: 4 }),
+    gzip: new Blob([Bun.gzipSync(text, { library: 'libdeflate', level: 4 })]),
     etag,
     headers: new Headers(headers),
     gzipHeaders: new Headers({ ...headers, 'content-encoding': 'gzip' }),
   }
 }
 
-export const unpackJson = ({ gzip }: PackedJson): unknown =>
-  JSON.parse(Buffer.from(Bun.gunzipSync(gzip)).toString())
+const gunzip = async (gzip: Blob) => Bun.gunzipSync(await gzip.bytes())
+
+export const unpackJson = async ({ gzip }: PackedJson): Promise<unknown> =>
+  new Response(await gunzip(gzip)).json()
 
 export function sendPacked(
   request: Request,
   { gzip, etag, headers, gzipHeaders }: PackedJson,
-): Response {
+): Response | Promise<Response> {
   if (request.headers.get('if-none-match')?.includes(etag))
     return new Response(null, { status: 304, headers })
   return request.headers.get('accept-encoding')?.includes('gzip')
     ? new Response(gzip, { headers: gzipHeaders })
-    : new Response(Bun.gunzipSync(gzip), { headers })
+    : gunzip(gzip).then((bytes) => new Response(bytes, { headers }))
 }

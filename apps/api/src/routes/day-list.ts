@@ -11,7 +11,7 @@ export function dayListRoutes({ db, signals }: Services) {
   const cache = createDayListCache(signals, {
     load: async (query) => packJson(await loadDayList(db, query)),
     amend: async (query, old, ids) =>
-      packJson(await amendDayList(db, query, unpackJson(old) as DayList, ids)),
+      packJson(await amendDayList(db, query, (await unpackJson(old)) as DayList, ids)),
   })
   return {
     router: new Hono().get('/', async (c) =>
@@ -19,7 +19,7 @@ export function dayListRoutes({ db, signals }: Services) {
     ),
 
     /** Most requests are for a cached list, and routing one would cost as much as sending it. */
-    answerFromCache(request: Request): Response | undefined {
+    answerFromCache(request: Request) {
       const list = request.method === 'GET' ? cache.ready(request.url) : undefined
       return list && sendPacked(request, list)
     },

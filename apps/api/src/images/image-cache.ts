@@ -15,12 +15,12 @@ export function createImageReader({ db, signals }: Services) {
       .select({ data: imageFiles.data })
       .from(imageFiles)
       .where(and(eq(imageFiles.imageId, id), eq(imageFiles.size, size)))
-    return file?.data
+    return file && new Blob([file.data])
   }
 
-  const cache = new LRUCache<string, Uint8Array<ArrayBuffer>, Wanted>({
+  const cache = new LRUCache<string, Blob, Wanted>({
     maxSize: CACHE_BYTES,
-    sizeCalculation: (file) => file.length,
+    sizeCalculation: (file) => file.size,
     // A read that is under way when the cache is emptied still answers its own request.
     ignoreFetchAbort: true,
     fetchMethod: (_key, _stale, { context }) => read(context),

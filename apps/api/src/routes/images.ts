@@ -21,7 +21,7 @@ export function imagesRouter(services: Services) {
   const answerWith = (size: ImageSize) => async (c: Context) => {
     const file = await readImage({ id: readId(c), size })
     if (!file) throw refusal(404, 'not_found')
-    return c.body(file, 200, FILE_HEADERS)
+    return new Response(file, { headers: FILE_HEADERS })
   }
 
   return new Hono()

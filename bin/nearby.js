@@ -2,18 +2,18 @@
 // Starts the `nearby` command under the Bun that npm installed beside it.
 import { spawn } from 'node:child_process'
 import { existsSync } from 'node:fs'
-import { createRequire } from 'node:module'
 import { fileURLToPath } from 'node:url'
 import { BUN_VARIABLES } from './bun-variables.js'
+import { findBun } from './find-bun.js'
 
-const bun = createRequire(import.meta.url).resolve('bun/bin/bun.exe')
 // A checkout runs its sources. The package holds only the bundle.
 const sources = new URL('../apps/api/src/main.ts', import.meta.url)
 const main = existsSync(sources) ? sources : new URL('../dist/server/main.js', import.meta.url)
 
 // Without the flag, a killed wrapper would leave the server holding its port and data folder.
 const args = ['--no-orphans', fileURLToPath(main), ...process.argv.slice(2)]
-const child = spawn(bun, args, { stdio: 'inherit', env: { ...BUN_VARIABLES, ...process.env } })
+const env = { ...BUN_VARIABLES, ...process.env }
+const child = spawn(findBun(), args, { stdio: 'inherit', env })
 for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM']))
   process.on(signal, () => child.kill(signal))
 // npm hands a signal only to its shell, which dies without passing it on.

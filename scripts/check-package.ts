@@ -12,7 +12,11 @@ const { folder, variables } = storage
 const gitUrl = process.argv[2]
 if (!gitUrl) await $`npm pack --loglevel=error --pack-destination ${folder}`
 await Bun.write(join(folder, 'package.json'), '{}')
-await $`npm install --no-audit --no-fund ${gitUrl ?? `./${name}-${version}.tgz`}`.cwd(folder)
+// As under npm 12's defaults, the tarball must work with no install script run.
+const source = gitUrl
+  ? ['--allow-git=root', gitUrl]
+  : ['--ignore-scripts', `./${name}-${version}.tgz`]
+await $`npm install --no-audit --no-fund ${source}`.cwd(folder)
 
 const installed = join(folder, 'node_modules', name, 'dist')
 assert(
@@ -21,6 +25,7 @@ assert(
 )
 
 const command = [join(folder, 'node_modules/.bin/nearby')]
+assert.equal((await $`${command} --version`.text()).trim(), version)
 for (const args of [['serve'], ['demo', '--memory']]) {
   await using server = await startNearby(variables, { command, args })
   const get = async (path: string, accept = '*/*') => {

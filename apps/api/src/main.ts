@@ -1,5 +1,6 @@
 import { OperatorError, storageFaultOf } from '@nearby/db'
 import { Command } from 'commander'
+import { version } from '../../../package.json'
 import { assignCommand } from './commands/assign'
 import { backupCommand, restoreCommand } from './commands/backup'
 import { demoCommand } from './commands/demo'
@@ -16,6 +17,7 @@ const STORAGE_FAULTS = {
 
 const program = new Command('nearby')
   .description('Nearby Events Finder: the server, its web app and the tasks of its operator.')
+  .version(version)
   .addHelpText('after', SETTINGS_HELP)
   .addCommand(demoCommand)
   .addCommand(serveCommand)

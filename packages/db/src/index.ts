@@ -3,4 +3,5 @@ export { type Database, openDatabase, type Storage, visitDatabase } from './data
 export type { Db } from './driver'
 export { type StorageFault, storageFaultOf } from './faults'
 export { OperatorError } from './operator-error'
+export { prepared } from './prepared'
 export { type CatalogueChange, type Signals, sendSignal, type Topics } from './signals'

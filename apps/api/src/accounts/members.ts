@@ -1,16 +1,21 @@
-import type { Db } from '@nearby/db'
+import { type Db, prepared } from '@nearby/db'
 import { businesses, users } from '@nearby/db/schema'
 import type { Member } from '@nearby/domain/contracts/account'
-import { and, eq, exists, isNull } from 'drizzle-orm'
+import { and, eq, exists, isNull, sql } from 'drizzle-orm'
 import type { Services } from '../services'
 
-/** Null for an account that is gone or suspended. */
-export async function findMember(db: Db, id: string): Promise<Member | null> {
+const activeUser = prepared('active user', (db) => {
+  const id = sql.placeholder('id')
   const owned = db.select({ id: businesses.id }).from(businesses).where(eq(businesses.ownerId, id))
-  const [row] = await db
+  return db
     .select({ user: users, ownsBusiness: exists(owned).mapWith(Boolean) })
     .from(users)
     .where(and(eq(users.id, id), isNull(users.suspendedAt)))
+})
+
+/** Null for an account that is gone or suspended. */
+export async function findMember(db: Db, id: string): Promise<Member | null> {
+  const [row] = await activeUser(db).execute({ id })
   if (!row) return null
   const { displayName, email, moderator, reminderLeadMin, createdAt } = row.user
   const role = moderator ? 'moderator' : row.ownsBusiness ? 'organiser' : 'member'

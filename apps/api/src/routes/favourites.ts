@@ -1,3 +1,4 @@
+import { prepared } from '@nearby/db'
 import { events, favourites, users } from '@nearby/db/schema'
 import type { EventSummary } from '@nearby/domain/contracts/event'
 import type { Favourites } from '@nearby/domain/favourites'
@@ -13,22 +14,28 @@ import { refusal } from '../http/refusal'
 import { membersOnly } from '../middleware/members'
 import type { Services } from '../services'
 
+const savedBy = prepared('saved by', (db) =>
+  db
+    .select({ id: favourites.eventId })
+    .from(favourites)
+    .where(eq(favourites.userId, sql.placeholder('userId')))
+    .orderBy(favourites.savedAt, favourites.eventId),
+)
+
+const publicAmong = prepared('public among', (db) =>
+  selectSummaries(db)
+    .where(and(sql`${events.id} = any(${sql.placeholder('ids')}::uuid[])`, isPublic))
+    .orderBy(...BY_START),
+)
+
 export function favouritesRouter(services: Services) {
   const { db, now } = services
   const signedIn = membersOnly(services)
 
   return new Hono()
     .get('/', signedIn, compress(), async (c) => {
-      const own = await db
-        .select({ id: favourites.eventId })
-        .from(favourites)
-        .where(eq(favourites.userId, c.var.member.id))
-        .orderBy(favourites.savedAt, favourites.eventId)
-      const saved = await selectSummaries(db)
-        .where(
-          and(sql`${events.id} = any(${sql.param(own.map(({ id }) => id))}::uuid[])`, isPublic),
-        )
-        .orderBy(...BY_START)
+      const own = await savedBy(db).execute({ userId: c.var.member.id })
+      const saved = await publicAmong(db).execute({ ids: own.map(({ id }) => id) })
       const found = new Set(saved.map(({ id }) => id))
       const gone = own.filter(({ id }) => !found.has(id))
       return c.json({ events: saved, gone } satisfies Favourites)

@@ -51,6 +51,9 @@ test.if(programs !== undefined)(
       await calls[1]('GET', dayList),
     ])
       expect([answer.status, answer.body]).toEqual([503, { error: 'database_unavailable' }])
+    const link = await calls[0]('GET', `/e/${eventId}`)
+    expect([link.status, link.body]).toEqual([503, expect.stringContaining('<title>')])
+    expect(link.headers.get('content-type')).toStartWith('text/html')
 
     postgres.start()
     for (const server of [first, second])

@@ -5,6 +5,7 @@ import { OPEN_IN_BROWSER_COOKIE } from '@nearby/domain/share-link'
 import { type Context, Hono } from 'hono'
 import { accepts } from 'hono/accepts'
 import { getCookie } from 'hono/cookie'
+import { createMiddleware } from 'hono/factory'
 import { isbot } from 'isbot'
 import { findPublicEvent } from '../events/public-event'
 import type { Services } from '../services'
@@ -23,17 +24,27 @@ function storeFor(c: Context, { APP_STORE_URL, PLAY_STORE_URL }: Settings): stri
 /** A server without the web build still gives previews. */
 const BARE_PAGE = '<!doctype html><html><head><title></title></head></html>'
 
-async function pageWith({ title, tags }: Preview): Promise<string> {
+async function appPage(): Promise<string> {
   const built = Bun.file(join(WEB_APP_FOLDER, 'index.html'))
+  return (await built.exists()) ? built.text() : BARE_PAGE
+}
+
+async function pageWith({ title, tags }: Preview): Promise<string> {
   return new HTMLRewriter()
     .on('title', {
       element: (element) => void element.setInnerContent(title).after(tags, { html: true }),
     })
-    .transform((await built.exists()) ? await built.text() : BARE_PAGE)
+    .transform(await appPage())
 }
 
+/** A person reads this answer, and the app can tell them what is wrong and try again. */
+const appInAnOutage = createMiddleware(async (c, next) => {
+  await next()
+  if (c.res.status === 503) c.res = c.html(await appPage(), 503)
+})
+
 export const shareLinkRouter = ({ db, settings }: Services) =>
-  new Hono().get('/:id', async (c) => {
+  new Hono().get('/:id', appInAnOutage, async (c) => {
     const { data: id } = idField.safeParse(c.req.param('id'))
     const event = id ? await findPublicEvent(db, id) : undefined
     c.header('cache-control', 'private, no-cache')

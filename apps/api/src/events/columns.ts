@@ -11,7 +11,7 @@ export const imageUrl = (imageId: Column) => sql<string | null>`'/images/' || ${
 const euros = (cents: Column) => sql<number | null>`${cents} / 100::float8`
 
 /** The fields of `EventSummary`. */
-export const summaryColumns = {
+const summaryColumns = {
   id: events.id,
   businessId: events.businessId,
   businessName: businesses.name,
@@ -35,7 +35,7 @@ export const summaryColumns = {
 }
 
 /** The fields of `EventDetail`. */
-export const detailColumns = {
+const detailColumns = {
   ...summaryColumns,
   description: events.description,
   ticketUrl: events.ticketUrl,

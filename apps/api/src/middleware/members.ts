@@ -8,7 +8,7 @@ import type { Services } from '../services'
 type WithMember = { Variables: { member: Member; sessionId: string } }
 
 /** The request's session, or null for a guest or a token that is no longer good. */
-export function sessionOf(services: Services, c: Context) {
+function sessionOf(services: Services, c: Context) {
   const token = c.req.header('authorization')?.match(/^Bearer (\S+)$/i)?.[1]
   return token ? findSession(services, token) : null
 }

@@ -1,7 +1,7 @@
 export type PictureSeed = { svg: string } | { width?: number; height?: number }
 
 /** The colours of the squares in a test picture's corners, clockwise from the top left. */
-export const CORNER_COLORS = ['#ff0000', '#00ff00', '#0000ff', '#ffff00'] as const
+const CORNER_COLORS = ['#ff0000', '#00ff00', '#0000ff', '#ffff00'] as const
 
 /** A PNG of the SVG, or a grey one with a square a fifth of its shorter side in each corner. */
 export async function drawPicture(seed: PictureSeed = {}): Promise<Uint8Array> {

@@ -75,8 +75,6 @@ export async function startNearby(
   }
 }
 
-export type NearbyProcess = Awaited<ReturnType<typeof startNearby>>
-
 /** Settings for an empty data folder or, given a PostgreSQL server, for an empty database on it. */
 export async function scratchStorage(postgresUrl?: string) {
   const folder = mkdtempSync(join(tmpdir(), 'nearby-'))

@@ -141,8 +141,9 @@ for (const path of ['/', '/search']) {
     await page.goto(path)
     const card = page.getByRole('button', { name: /^09\/25\./ })
     await expect(async () => {
-      await cards(page).last().scrollIntoViewIfNeeded()
-      await card.scrollIntoViewIfNeeded({ timeout: 200 })
+      // The card itself once it is mounted, so that a slow turn cannot carry the list past it.
+      await card.or(cards(page).last()).first().scrollIntoViewIfNeeded()
+      await expect(card).toBeInViewport({ timeout: 200 })
     }).toPass()
     // The second time, the event's screen has its code and opens before the scroll has settled.
     for (const _ of ['first', 'second']) {

@@ -1,5 +1,6 @@
 import { createServer, request } from 'node:http'
 import { cards, expect, expectAccessible, IN_RIMINI, test } from './support/fixtures'
+import { holdAnswers } from './support/members'
 
 test.use({ ...IN_RIMINI, serviceWorkers: 'allow', now: '2027-01-06T17:00:00Z' })
 
@@ -103,4 +104,25 @@ test('a new release shows at the next visit and replaces the stored one', async 
   relay.cut = true
   await page.reload()
   await expect(page.locator('body')).toHaveAttribute('data-release', 'next')
+})
+
+test.describe('without the worker', () => {
+  test.use({ serviceWorkers: 'block' })
+
+  test('an answer that was on its way does not hide the loss of the network', async ({
+    page,
+    context,
+    stage,
+  }) => {
+    await stage.addEvent()
+    const { answered, release } = await holdAnswers(page, 'GET', '**/events/search*')
+    await page.goto('/search')
+    await answered
+    await context.setOffline(true)
+    const banner = page.getByText('Offline', { exact: true }).last()
+    await expect(banner).toBeVisible()
+    release()
+    await expect(cards(page)).toHaveCount(1)
+    await expect(banner).toBeVisible()
+  })
 })

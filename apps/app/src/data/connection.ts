@@ -12,9 +12,11 @@ let probeTimer: ReturnType<typeof setTimeout> | undefined
 const probe = () => void api.get('/health').catch(() => {})
 
 function report(online: boolean) {
-  clearTimeout(probeTimer)
   onlineManager.setOnline(online)
-  if (!online) probeTimer = setTimeout(probe, PROBE_EVERY_MS)
+  // An answer may have set out before the network went, so it leaves a waiting probe to confirm.
+  if (online) return
+  clearTimeout(probeTimer)
+  probeTimer = setTimeout(probe, PROBE_EVERY_MS)
 }
 
 export function watchConnection(): void {

@@ -1,24 +1,48 @@
-import type { Db } from '@nearby/db'
+import type { CatalogueChange, Db } from '@nearby/db'
 import { events } from '@nearby/db/schema'
 import type { DayListQuery } from '@nearby/domain/contracts/day-list'
-import type { DayList } from '@nearby/domain/contracts/event'
+import type { DayList, EventSummary } from '@nearby/domain/contracts/event'
 import { dayBounds } from '@nearby/domain/day'
+import { type Box, boxesOverlap } from '@nearby/domain/distance'
 import { provinceOf } from '@nearby/domain/provinces'
+import type { Category } from '@nearby/domain/vocabulary'
 import { clamp } from 'date-fns/clamp'
-import { and, eq, inArray } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 import { selectSummaries } from './columns'
 import { isPublished, liesIn, runsDuring } from './conditions'
 import { BY_START, firstPageOf, selectStarts, startsAfter } from './paging'
 
-function listedBy({ day, category, province, endsAfter }: DayListQuery) {
+/** What, when and where the events of one list are. */
+export type Scope = { category: Category; from: Date; to: Date; area: Box | undefined }
+
+export function scopeOf({ day, category, province, endsAfter }: DayListQuery): Scope {
   const { from, to } = dayBounds(day)
-  const since = endsAfter ? clamp(endsAfter, { start: from, end: to }) : from
-  const inTheArea = province ? liesIn(events, provinceOf(province).area) : undefined
-  return and(isPublished, runsDuring(since, to), eq(events.category, category), inTheArea)
+  return {
+    category,
+    from: endsAfter ? clamp(endsAfter, { start: from, end: to }) : from,
+    to,
+    area: province ? provinceOf(province).area : undefined,
+  }
 }
 
+export const isInScope = (
+  { category, from, to, area }: Scope,
+  extent: Omit<CatalogueChange, 'ids'>,
+): boolean =>
+  extent.category === category &&
+  Math.max(extent.fromMs, from.getTime()) < Math.min(extent.toMs, to.getTime()) &&
+  (!area || boxesOverlap(area, extent))
+
+const listedIn = ({ category, from, to, area }: Scope) =>
+  and(
+    isPublished,
+    runsDuring(from, to),
+    eq(events.category, category),
+    area && liesIn(events, area),
+  )
+
 export async function loadDayList(db: Db, query: DayListQuery): Promise<DayList> {
-  const listed = listedBy(query)
+  const listed = listedIn(scopeOf(query))
   if (query.province)
     return {
       events: await selectSummaries(db)
@@ -33,15 +57,25 @@ export async function loadDayList(db: Db, query: DayListQuery): Promise<DayList>
   return { ...page, total }
 }
 
-/** What `loadDayList` would give for a province now, reading only the events that have changed. */
-export async function amendDayList(
-  db: Db,
-  query: DayListQuery,
+const extentOf = ({ category, startAt, endAt, lat, lng }: EventSummary) => ({
+  category,
+  fromMs: Date.parse(startAt),
+  toMs: Date.parse(endAt),
+  south: lat,
+  north: lat,
+  west: lng,
+  east: lng,
+})
+
+/** What `loadDayList` would give for a province now, given what is left of the changed events. */
+export function amendDayList(
+  scope: Scope,
   old: DayList,
   changedIds: string[],
-): Promise<DayList> {
-  const changed = await selectSummaries(db).where(
-    and(inArray(events.id, changedIds), listedBy(query)),
+  current: EventSummary[],
+): DayList {
+  const changed = current.filter(
+    (event) => event.status === 'published' && isInScope(scope, extentOf(event)),
   )
   const kept = old.events.filter(({ id }) => !changedIds.includes(id))
   return {

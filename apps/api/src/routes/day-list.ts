@@ -1,6 +1,7 @@
 import { dayListQuery } from '@nearby/domain/contracts/day-list'
 import type { DayList } from '@nearby/domain/contracts/event'
 import { Hono } from 'hono'
+import { changedEventsReader } from '../events/changed-events'
 import { amendDayList, loadDayList } from '../events/day-list'
 import { createDayListCache } from '../events/day-list-cache'
 import { readQuery } from '../http/input'
@@ -8,10 +9,13 @@ import { packJson, sendPacked, unpackJson } from '../http/packed-json'
 import type { Services } from '../services'
 
 export function dayListRoutes({ db, signals }: Services) {
+  const readChanged = changedEventsReader({ db, signals })
   const cache = createDayListCache(signals, {
     load: async (query) => packJson(await loadDayList(db, query)),
-    amend: async (query, old, ids) =>
-      packJson(await amendDayList(db, query, (await unpackJson(old)) as DayList, ids)),
+    async amend(scope, old, ids) {
+      const current = await readChanged(ids)
+      return packJson(amendDayList(scope, (await unpackJson(old)) as DayList, ids, current))
+    },
   })
   return {
     router: new Hono().get('/', async (c) =>

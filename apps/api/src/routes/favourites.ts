@@ -1,14 +1,12 @@
 import { prepared } from '@nearby/db'
-import { events, favourites, users } from '@nearby/db/schema'
+import { favourites, users } from '@nearby/db/schema'
 import type { EventSummary } from '@nearby/domain/contracts/event'
 import type { Favourites } from '@nearby/domain/favourites'
 import { LIMITS } from '@nearby/domain/limits'
 import { and, eq, ne, sql } from 'drizzle-orm'
 import { Hono } from 'hono'
 import { compress } from 'hono/compress'
-import { selectSummaries } from '../events/columns'
-import { isPublic } from '../events/conditions'
-import { BY_START } from '../events/paging'
+import { findPublicSummaries } from '../events/public-event'
 import { readId } from '../http/input'
 import { refusal } from '../http/refusal'
 import { membersOnly } from '../middleware/members'
@@ -22,12 +20,6 @@ const savedBy = prepared('saved by', (db) =>
     .orderBy(favourites.savedAt, favourites.eventId),
 )
 
-const publicAmong = prepared('public among', (db) =>
-  selectSummaries(db)
-    .where(and(sql`${events.id} = any(${sql.placeholder('ids')}::uuid[])`, isPublic))
-    .orderBy(...BY_START),
-)
-
 export function favouritesRouter(services: Services) {
   const { db, now } = services
   const signedIn = membersOnly(services)
@@ -35,7 +27,10 @@ export function favouritesRouter(services: Services) {
   return new Hono()
     .get('/', signedIn, compress(), async (c) => {
       const own = await savedBy(db).execute({ userId: c.var.member.id })
-      const saved = await publicAmong(db).execute({ ids: own.map(({ id }) => id) })
+      const saved = await findPublicSummaries(
+        db,
+        own.map(({ id }) => id),
+      )
       const found = new Set(saved.map(({ id }) => id))
       const gone = own.filter(({ id }) => !found.has(id))
       return c.json({ events: saved, gone } satisfies Favourites)
@@ -43,7 +38,7 @@ export function favouritesRouter(services: Services) {
 
     .put('/:id', signedIn, async (c) => {
       const [userId, eventId] = [c.var.member.id, readId(c)]
-      const [event] = await selectSummaries(db).where(and(eq(events.id, eventId), isPublic))
+      const [event] = await findPublicSummaries(db, [eventId])
       if (!event) throw refusal(404, 'not_found')
       await db.transaction(async (tx) => {
         // One save at a time for each member, so that the count holds.

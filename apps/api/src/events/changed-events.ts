@@ -8,14 +8,13 @@ const MAX_READS = 20
 
 /** A read is shared until the next change to any event. */
 export function changedEventsReader({ db, signals }: Pick<Services, 'db' | 'signals'>) {
-  const reads = new LRUCache<string, Promise<EventSummary[]>>({ max: MAX_READS })
+  const reads = new LRUCache<string, EventSummary[], string[]>({
+    max: MAX_READS,
+    // A read that is under way at the next change still answers the lists that wait for it.
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _stale, { context }) => findPublicSummaries(db, context),
+  })
   signals.on('catalogue', () => reads.clear())
 
-  return (ids: string[]): Promise<EventSummary[]> => {
-    const key = ids.join()
-    const read = reads.get(key) ?? findPublicSummaries(db, ids)
-    reads.set(key, read)
-    read.catch(() => reads.delete(key))
-    return read
-  }
+  return (ids: string[]) => reads.forceFetch(ids.join(), { context: ids })
 }

@@ -1,8 +1,8 @@
 import { fork } from 'node:child_process'
 import { once } from 'node:events'
-import { createRequire } from 'node:module'
+import { findBun } from '../../bin/find-bun.js'
 
-const BUN = createRequire(import.meta.url).resolve('bun/bin/bun.exe')
+const BUN = findBun()
 const HOST = new URL('../../apps/api/src/testing/stage-host.ts', import.meta.url)
 
 /** A real server in a Bun process, with the methods of apps/api/src/testing/stage.ts. */
